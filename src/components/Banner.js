@@ -1,0 +1,49 @@
+import {StyleSheet} from 'react-native';
+import {radii, sizes, spacing} from '../theme/spacing';
+import AppText from './AppText';
+import Card from './Card';
+import Icon from './Icon';
+import TextButton from './TextButton';
+
+const ICONS_BY_TONE = {
+  accent: 'information-outline',
+  receive: 'check-circle-outline',
+  warning: 'alert-outline',
+  error: 'alert-circle-outline',
+};
+
+/** `action` is the props of an optional text button. */
+const Banner = ({
+  message,
+  tone = 'warning',
+  icon = ICONS_BY_TONE[tone],
+  action,
+}) => (
+  <Card tone={tone} style={styles.banner}>
+    <Icon name={icon} size={20} tone={tone} />
+    <AppText
+      role={tone === 'error' ? 'alert' : undefined}
+      aria-live="polite"
+      variant="secondary"
+      style={styles.message}>
+      {message}
+    </AppText>
+    {action && <TextButton {...action} style={styles.action} />}
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: 0,
+    borderRadius: radii.control,
+  },
+  message: {flex: 1, paddingVertical: spacing.md},
+  action: {maxWidth: '35%'},
+});
+
+export default Banner;

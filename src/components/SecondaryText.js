@@ -1,0 +1,7 @@
+import AppText from './AppText';
+
+const SecondaryText = props => (
+  <AppText variant="secondary" tone="textSecondary" {...props} />
+);
+
+export default SecondaryText;

@@ -1,0 +1,16 @@
+import CheckboxIcon from './CheckboxIcon';
+import PressableRow from './PressableRow';
+import RowLabel from './RowLabel';
+
+const CheckboxRow = ({label, description, value, onChange}) => (
+  <PressableRow
+    role="checkbox"
+    aria-label={label}
+    aria-checked={value}
+    onPress={() => onChange(!value)}>
+    <CheckboxIcon isChecked={value} />
+    <RowLabel label={label} description={description} />
+  </PressableRow>
+);
+
+export default CheckboxRow;
