@@ -1,0 +1,84 @@
+// What the local reflectors offer. This file also runs in the browser and on
+// the phone, so it imports nothing from Node.
+
+const PASSWORD = 'overlink-dev';
+const PASSWORD_LOGIN = {username: null, secret: PASSWORD};
+
+/** Each local service listens on `portBase` plus its offset. */
+export const PORT_OFFSETS = {
+  m17: 0,
+  allStar: 1,
+  iaxDirect: 2,
+  // EchoLink's control port is the one after its audio port.
+  echoLink: 4,
+  echoLinkDirectory: 6,
+  echoLinkProxy: 7,
+  http: 8,
+};
+
+/**
+ * One row per network. `echoTargetId` repeats each transmission to its sender
+ * and `quietTargetId` only relays between clients. Scripted stations talk on
+ * every other target, such as `activeTargetId`. Any callsign may log in.
+ */
+export const LOCAL_SERVERS = [
+  {
+    network: 'M17',
+    portOffset: PORT_OFFSETS.m17,
+    credential: null,
+    activeTargetId: 'M17-M17 C',
+    echoTargetId: 'M17-M17 E',
+    quietTargetId: 'M17-M17 Q',
+  },
+  {
+    network: 'ASL',
+    portOffset: PORT_OFFSETS.allStar,
+    credential: PASSWORD_LOGIN,
+    activeTargetId: '1999',
+    echoTargetId: '1998',
+    quietTargetId: '1997',
+  },
+  {
+    network: 'IAX',
+    portOffset: PORT_OFFSETS.iaxDirect,
+    credential: {username: 'iaxrpt', secret: PASSWORD},
+    activeTargetId: '1999',
+    echoTargetId: '1998',
+    quietTargetId: '1997',
+  },
+  {
+    network: 'ECHOLINK',
+    portOffset: PORT_OFFSETS.echoLink,
+    credential: PASSWORD_LOGIN,
+    activeTargetId: '*OVERLINK*',
+    echoTargetId: '*ECHOTEST*',
+    quietTargetId: '*QUIET*',
+  },
+];
+
+export const APP_AUTH_PATH = '/v1/appauth/request';
+export const PROXY_FINDER_PATH = '/proxyFind.jsp';
+
+/** Returns the row that serves `target`, or undefined. */
+export function findLocalServer(target) {
+  return LOCAL_SERVERS.find(server => server.network === target.network);
+}
+
+export function getLocalEndpoint(target, {host, portBase}) {
+  return {host, port: portBase + findLocalServer(target).portOffset};
+}
+
+/** The `networkConfig` that points the radio engine at the local services. */
+export function getLocalNetworkConfig({host, portBase}) {
+  const httpOrigin = `http://${host}:${portBase + PORT_OFFSETS.http}`;
+  return {
+    allStarAuthUrl: httpOrigin + APP_AUTH_PATH,
+    echoLinkProxyFinderUrl: httpOrigin + PROXY_FINDER_PATH,
+    echoLinkDirectoryServers: [
+      `${host}:${portBase + PORT_OFFSETS.echoLinkDirectory}`,
+    ],
+    echoLinkStationPort: portBase + PORT_OFFSETS.echoLink,
+    // Several clients share one address, so each takes any free ports.
+    echoLinkLocalPort: 0,
+  };
+}

@@ -1,0 +1,164 @@
+import {getNetwork} from './networks';
+
+const defineCodes = (...codes) =>
+  Object.freeze(Object.fromEntries(codes.map(code => [code, code])));
+
+export const SAMPLE_RATE = 8000;
+export const SAMPLES_PER_MS = SAMPLE_RATE / 1000;
+export const SOFTWARE_NAME = 'Overlink';
+export const RECONNECT_DELAYS_MS = [2000, 4000, 8000, 16000, 30000];
+export const TIMEOUT_WARNING_SEC = 10;
+export const MAX_GAIN_DB = 20;
+export const AUDIO_TEST_DURATION_SEC = 5;
+export const DTMF_DIGITS = [...'123A456B789C*0#D'];
+
+export const ConnectionState = defineCodes(
+  'IDLE',
+  'CONNECTING',
+  'CONNECTED',
+  'TX',
+  'RX',
+  'DISCONNECTING',
+  'ERROR',
+);
+
+export const ConnectionEvent = defineCodes(
+  // The talker: {callsign, dmrId, name, destination, message, position,
+  // startedAt}. Fields that the network has not given are null.
+  'TALKER_START',
+  'TALKER_UPDATE',
+  // The talker, with durationMs.
+  'TALKER_END',
+  // {source, startedAt, deadline}
+  'TRANSMIT_START',
+  // {reason: UnkeyReason, startedAt, durationMs}
+  'TRANSMIT_END',
+  // {remainingSec}
+  'TIMEOUT_WARNING',
+  // {source, reason: GateReason | PttRejection}
+  'PTT_REJECTED',
+  // {code: NoticeCode, details}
+  'NOTICE',
+  // An Int16Array at SAMPLE_RATE, which the listener may keep but not change.
+  'RECEIVED_AUDIO',
+  'TRANSMITTED_AUDIO',
+);
+
+/** What the user must supply before connecting or transmitting. */
+export const GateReason = defineCodes(
+  'LICENCE_REQUIRED',
+  'CALLSIGN_REQUIRED',
+  'DMR_ID_REQUIRED',
+  'CREDENTIAL_REQUIRED',
+  'SERVER_REQUIRED',
+  'MICROPHONE_UNAVAILABLE',
+);
+
+export const PttRejection = defineCodes('NOT_CONNECTED', 'CHANNEL_BUSY');
+
+export const UnkeyReason = defineCodes(
+  'RELEASED',
+  'TIMEOUT',
+  'DISCONNECTED',
+  'GATE_CLOSED',
+  'ROUTE_CHANGED',
+  'INTERRUPTED',
+);
+
+/** Failures that may clear without the user's help, so reconnecting goes on. */
+const TransientErrorCode = defineCodes(
+  'OFFLINE',
+  'ADDRESS_UNAVAILABLE',
+  'UNKNOWN_TARGET',
+  'UNKNOWN_HOST',
+  'NO_ANSWER',
+  'NO_DIRECT_ANSWER',
+  'CONNECTION_LOST',
+  'SOCKET_FAILED',
+  'AUTH_SERVICE_UNAVAILABLE',
+  'DIRECTORY_UNAVAILABLE',
+  'STATION_OFFLINE',
+  'PROXY_UNAVAILABLE',
+  'NO_PUBLIC_PROXY',
+);
+
+/** `status.error.code` is one of these, or the GateReason that bars connecting. */
+export const ErrorCode = Object.freeze({
+  ...TransientErrorCode,
+  ...defineCodes(
+    'LOGIN_REFUSED',
+    'LINK_REFUSED',
+    'TOKEN_REFUSED',
+    'UNKNOWN_NODE',
+    'CALLER_REFUSED',
+    'CODEC_UNSUPPORTED',
+    'CALLSIGN_NOT_VALIDATED',
+    'CALLSIGN_BARRED',
+    'STATION_BUSY',
+    'PROXY_LOGIN_REFUSED',
+    'PROXY_ACCESS_DENIED',
+    'CLOSED_BY_PEER',
+    'INTERNAL_ERROR',
+  ),
+});
+
+export function isTransientError(code) {
+  return code in TransientErrorCode;
+}
+
+export const NoticeCode = defineCodes(
+  'CODEC_FALLBACK',
+  'KEY_UP_TO_JOIN',
+  'RECEIVE_ONLY',
+  // details: {sender, text}
+  'TEXT_MESSAGE',
+);
+
+export const AudioTestState = defineCodes(
+  'IDLE',
+  'RECORDING',
+  'PLAYING',
+  'DONE',
+  'MICROPHONE_UNAVAILABLE',
+);
+
+export const AudioTestResult = defineCodes(
+  'SILENT',
+  'TOO_QUIET',
+  'GOOD',
+  'TOO_LOUD',
+);
+
+function hasCredential(network, {credential}) {
+  const needsUsername = Boolean(network.credential.usernameLabel);
+  return Boolean(credential?.secret && (!needsUsername || credential.username));
+}
+
+/** Returns the GateReason that bars `station` from `target`, or null. */
+export function getConnectGateReason(target, station) {
+  const network = getNetwork(target.network);
+  if (network.requiresServer && !target.server) {
+    return GateReason.SERVER_REQUIRED;
+  }
+  if (!network.allowsListener && !station.callsign) {
+    return GateReason.CALLSIGN_REQUIRED;
+  }
+  if (network.requiresDmrId && !station.dmrId) {
+    return GateReason.DMR_ID_REQUIRED;
+  }
+  if (network.credential && !hasCredential(network, station)) {
+    return GateReason.CREDENTIAL_REQUIRED;
+  }
+  return null;
+}
+
+/**
+ * Returns the GateReason that locks PTT, or null. `target` is null while none
+ * is chosen.
+ */
+export function getTransmitGateReason(target, station) {
+  if (!station.licensed || !station.callsign) {
+    return GateReason.LICENCE_REQUIRED;
+  }
+  return target ? getConnectGateReason(target, station) : null;
+}
