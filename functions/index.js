@@ -1,0 +1,2 @@
+export {deleteAccount, saveProfile} from './handlers/account.js';
+export {closeReport, listReports, replyToReport} from './handlers/reports.js';

@@ -1,0 +1,26 @@
+import {createTaskQueue} from './createTaskQueue';
+import {createStorageError} from './userStorage';
+
+const FORMAT_VERSION = 1;
+
+/** One JSON value under `key`, stored with its format version. Writes keep their order. */
+export function createStoredValue(storage, key) {
+  const enqueueTask = createTaskQueue();
+  const accessStorage = task =>
+    enqueueTask(task).catch(error => {
+      throw createStorageError(error);
+    });
+
+  return {
+    /** Resolves to null if nothing is stored. */
+    read: () =>
+      accessStorage(
+        async () => JSON.parse(await storage.getItem(key))?.value ?? null,
+      ),
+    write: value =>
+      accessStorage(() =>
+        storage.setItem(key, JSON.stringify({version: FORMAT_VERSION, value})),
+      ),
+    remove: () => accessStorage(() => storage.removeItem(key)),
+  };
+}

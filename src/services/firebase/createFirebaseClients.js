@@ -1,0 +1,15 @@
+import {initializeApp} from 'firebase/app';
+import {initializeAuth} from 'firebase/auth';
+import {initializeFirestore} from 'firebase/firestore';
+import {getFunctions} from 'firebase/functions';
+
+/** `appName` tells apart several sets of clients in one process. */
+export function createFirebaseClients(config, authPersistence, appName) {
+  const app = initializeApp(config, appName);
+  return {
+    app,
+    auth: initializeAuth(app, {persistence: authPersistence}),
+    firestore: initializeFirestore(app, {ignoreUndefinedProperties: true}),
+    functions: getFunctions(app),
+  };
+}

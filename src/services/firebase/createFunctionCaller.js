@@ -1,0 +1,24 @@
+import {httpsCallable} from 'firebase/functions';
+import {CodedError} from '../../utils/CodedError';
+import {ErrorCode} from '../constants';
+import {withCodedErrors} from './convertFirebaseError';
+
+// Above the functions' own timeout of 120 s.
+const CALL_TIMEOUT_MS = 130_000;
+
+export function assertOnline(connectivity) {
+  if (!connectivity.getValue().isOnline) {
+    throw new CodedError(ErrorCode.OFFLINE, 'The device is offline');
+  }
+}
+
+/** Returns `callFunction(name, request)`, which resolves to a Cloud Function's response. */
+export function createFunctionCaller({firebase, connectivity}) {
+  return withCodedErrors(async (name, request) => {
+    assertOnline(connectivity);
+    const callable = httpsCallable(firebase.functions, name, {
+      timeout: CALL_TIMEOUT_MS,
+    });
+    return (await callable(request ?? {})).data;
+  });
+}

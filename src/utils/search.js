@@ -1,0 +1,46 @@
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+const COMBINING_MARKS_PATTERN = /[\u0300-\u036f]/g;
+// Characters that Unicode decomposition leaves unchanged.
+const ASCII_EQUIVALENTS = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  đ: 'd',
+  ł: 'l',
+  ı: 'i',
+  '’': "'",
+};
+const UNDECOMPOSED_PATTERN = new RegExp(
+  `[${Object.keys(ASCII_EQUIVALENTS).join('')}]`,
+  'g',
+);
+
+/** Removes case and accents, so that "São" and "SAO" compare equal. */
+export function normalizeSearchText(text) {
+  const lowerCaseText = text.toLowerCase();
+  if (!NON_ASCII_PATTERN.test(lowerCaseText)) {
+    return lowerCaseText;
+  }
+  return lowerCaseText
+    .normalize('NFKD')
+    .replace(COMBINING_MARKS_PATTERN, '')
+    .replace(UNDECOMPOSED_PATTERN, character => ASCII_EQUIVALENTS[character]);
+}
+
+/** Joins the non-empty `values` into the text that `filterByQuery` searches. */
+export function createSearchKey(values) {
+  return normalizeSearchText(values.join(' '));
+}
+
+export function getSearchTerms(query) {
+  return normalizeSearchText(query).split(/\s+/).filter(Boolean);
+}
+
+/** Keeps the `items` whose `searchKey` contains every word of `query`. */
+export function filterByQuery(items, query) {
+  return getSearchTerms(query).reduce(
+    (matches, term) => matches.filter(item => item.searchKey.includes(term)),
+    items,
+  );
+}
