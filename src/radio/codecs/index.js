@@ -13,6 +13,7 @@ const CODECS = {
     samplesPerFrame: 160,
     bytesPerFrame: 33,
     silenceHex: `d820a2e15a${'50004924924924'.repeat(4)}`,
+    load: () => require('./gsm').gsm,
   },
   'codec2-3200': {
     samplesPerFrame: 160,
@@ -33,8 +34,8 @@ const CODECS = {
   },
   'ambe-ysf': {
     samplesPerFrame: 160,
-    bytesPerFrame: 13,
-    silenceHex: '7bb28e4336e4a2397849336833',
+    bytesPerFrame: 7,
+    silenceHex: 'f801a99f8ce080',
   },
   'ambe-dstar': {
     samplesPerFrame: 160,
