@@ -1,0 +1,10 @@
+import {createM17Client} from './m17/createM17Client';
+
+/**
+ * The protocol of each network in networks.js. `hasOwnDirectory` marks a client
+ * that finds a target's address itself unless the target names a server.
+ * docs/radio-engine.md describes the client interface.
+ */
+export const PROTOCOLS = {
+  M17: {createClient: createM17Client},
+};
