@@ -31,21 +31,25 @@ const CODECS = {
     samplesPerFrame: 160,
     bytesPerFrame: 9,
     silenceHex: 'b9e881526173002a6b',
+    load: () => require('./mbe/ambe2450').ambeDmr,
   },
   'ambe-ysf': {
     samplesPerFrame: 160,
     bytesPerFrame: 7,
     silenceHex: 'f801a99f8ce080',
+    load: () => require('./mbe/ambe2450').ambeYsf,
   },
   'ambe-dstar': {
     samplesPerFrame: 160,
     bytesPerFrame: 9,
     silenceHex: '9e8d3288261a3f61e8',
+    load: () => require('./mbe/ambe2400').ambeDstar,
   },
   imbe: {
     samplesPerFrame: 160,
     bytesPerFrame: 11,
     silenceHex: '040cfd7bfb7df27b3d9e44',
+    load: () => require('./mbe/imbe').imbe,
   },
 };
 

@@ -46,7 +46,7 @@ export function scatterBits(bytes, bitIndices, value) {
   }
 }
 
-/** Concatenates fields of at most 24 bits; `widths` must add up to whole bytes. */
+/** Concatenates fields of at most 25 bits, and pads the last byte with zeros. */
 export function packFields(values, widths) {
   const bytes = [];
   let accumulator = 0;
@@ -56,6 +56,9 @@ export function packFields(values, widths) {
     for (bitCount += widths[index]; bitCount >= 8; bitCount -= 8) {
       bytes.push((accumulator >> (bitCount - 8)) & 0xff);
     }
+  }
+  if (bitCount > 0) {
+    bytes.push((accumulator << (8 - bitCount)) & 0xff);
   }
   return new Uint8Array(bytes);
 }

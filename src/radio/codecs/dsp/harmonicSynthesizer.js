@@ -1,4 +1,8 @@
-import {MAX_HARMONIC_COUNT, SUBFRAME_LENGTH} from './harmonicModel';
+import {
+  MAX_HARMONIC_COUNT,
+  RADIANS_PER_HZ,
+  SUBFRAME_LENGTH,
+} from './harmonicModel';
 import {createOscillatorBank} from './oscillatorBank';
 
 const {PI, log, sqrt} = Math;
@@ -21,6 +25,7 @@ export function createHarmonicSynthesizer() {
   );
   // Phases are stored for the middle of the next cross-fade, where they must agree.
   let fundamentalPhase = 0;
+  let toneSampleCount = 0;
 
   /** Xorshift, from 0 to 1. Unlike Math.random it makes decoding repeatable. */
   function generateRandom() {
@@ -100,5 +105,15 @@ export function createHarmonicSynthesizer() {
     renderSubframe(output, offset);
   }
 
-  return {synthesizeSubframe};
+  /** Like synthesizeSubframe, for a signalling tone instead of speech. */
+  function synthesizeTone({frequenciesHz, amplitude}, output, offset) {
+    toneSampleCount += subframeLength;
+    frequenciesHz.forEach(frequencyHz => {
+      const radians = frequencyHz * RADIANS_PER_HZ;
+      addSinusoid(amplitude, radians, radians * toneSampleCount);
+    });
+    renderSubframe(output, offset);
+  }
+
+  return {synthesizeSubframe, synthesizeTone};
 }

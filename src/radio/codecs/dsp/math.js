@@ -47,3 +47,11 @@ export function interpolateAt(values, count, position) {
   const lowerValue = values[index];
   return lowerValue + (position - index) * (values[index + 1] - lowerValue);
 }
+
+export function computeMean(values, count) {
+  let sum = 0;
+  for (let index = 0; index < count; index++) {
+    sum += values[index];
+  }
+  return sum / count;
+}
