@@ -20,9 +20,15 @@ export function registerSecret(secret) {
   }
 }
 
+export function redactKnownSecrets(text) {
+  return knownSecrets.reduce(
+    (result, secret) => result.split(secret).join(REDACTED),
+    text,
+  );
+}
+
 function redactText(text) {
-  return knownSecrets
-    .reduce((result, secret) => result.split(secret).join(REDACTED), text)
+  return redactKnownSecrets(text)
     .replace(JSON_WEB_TOKEN_PATTERN, REDACTED)
     .replace(ASSIGNMENT_PATTERN, `$1${REDACTED}`);
 }
