@@ -51,7 +51,7 @@ export const MAX_CONTACT_LENGTHS = {
   name: 120,
   country: 80,
   notes: 4000,
-  stationCallsign: 32,
+  callsign: 32,
   uploadError: 500,
   extraAdif: 20_000,
 };

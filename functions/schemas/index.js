@@ -3,7 +3,9 @@
 
 export * from './account.js';
 export * from './contacts.js';
+export * from './directory.js';
 export * from './fields.js';
 export * from './nets.js';
+export * from './positions.js';
 export * from './reports.js';
 export * from './settings.js';

@@ -1,15 +1,12 @@
 import {createTaskQueue} from './createTaskQueue';
-import {createStorageError} from './userStorage';
+import {throwStorageError} from './userStorage';
 
 const FORMAT_VERSION = 1;
 
 /** One JSON value under `key`, stored with its format version. Writes keep their order. */
 export function createStoredValue(storage, key) {
   const enqueueTask = createTaskQueue();
-  const accessStorage = task =>
-    enqueueTask(task).catch(error => {
-      throw createStorageError(error);
-    });
+  const accessStorage = task => enqueueTask(task).catch(throwStorageError);
 
   return {
     /** Resolves to null if nothing is stored. */

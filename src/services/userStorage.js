@@ -24,6 +24,10 @@ export function createStorageError(cause) {
   );
 }
 
+export function throwStorageError(cause) {
+  throw createStorageError(cause);
+}
+
 export async function eraseUserStorage({keyValueStorage, files}, userId) {
   const keys = await listKeys(keyValueStorage, getUserPath(userId, ''));
   for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_CALL)) {

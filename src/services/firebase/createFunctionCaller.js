@@ -12,12 +12,12 @@ export function assertOnline(connectivity) {
   }
 }
 
-/** Returns `callFunction(name, request)`, which resolves to a Cloud Function's response. */
+/** Returns `callFunction(name, request, timeoutMs)`, which resolves to a Cloud Function's response. */
 export function createFunctionCaller({firebase, connectivity}) {
-  return withCodedErrors(async (name, request) => {
+  return withCodedErrors(async (name, request, timeoutMs = CALL_TIMEOUT_MS) => {
     assertOnline(connectivity);
     const callable = httpsCallable(firebase.functions, name, {
-      timeout: CALL_TIMEOUT_MS,
+      timeout: timeoutMs,
     });
     return (await callable(request ?? {})).data;
   });

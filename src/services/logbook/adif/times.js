@@ -1,0 +1,33 @@
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../durations';
+
+// Logs that passed through a spreadsheet have separators, or lose a leading zero.
+const DATE_PATTERN =
+  /^((?:19|2\d)\d\d)[-/.]?(0[1-9]|1[0-2])[-/.]?(0[1-9]|[12]\d|3[01])$/;
+const TIME_PATTERN = /^([01]?\d|2[0-3]):?([0-5]\d)(?::?([0-5]\d))?$/;
+
+/** Returns the start of the UTC day, or NaN if `text` is not a date. */
+export function parseAdifDate(text) {
+  const match = DATE_PATTERN.exec(text);
+  if (!match) {
+    return NaN;
+  }
+  const day = Number(match[3]);
+  const time = Date.UTC(Number(match[1]), Number(match[2]) - 1, day);
+  return new Date(time).getUTCDate() === day ? time : NaN;
+}
+
+/** Returns milliseconds since midnight, or NaN if `text` is not a time. */
+export function parseAdifTime(text) {
+  const match = TIME_PATTERN.exec(text);
+  return match
+    ? Number(match[1]) * HOUR_MS +
+        Number(match[2]) * MINUTE_MS +
+        Number(match[3] ?? 0) * SECOND_MS
+    : NaN;
+}
+
+/** Returns `date` as YYYYMMDD and `time` as HHMMSS. */
+export function formatAdifDateTime(epochMs) {
+  const digits = new Date(epochMs).toISOString().replace(/\D/g, '');
+  return {date: digits.slice(0, 8), time: digits.slice(8, 14)};
+}
