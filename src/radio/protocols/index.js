@@ -1,3 +1,5 @@
+import {createEchoLinkClient} from './echolink/createEchoLinkClient';
+import {createAllStarClient, createIaxDirectClient} from './iax2/clients';
 import {createM17Client} from './m17/createM17Client';
 
 /**
@@ -6,5 +8,8 @@ import {createM17Client} from './m17/createM17Client';
  * docs/radio-engine.md describes the client interface.
  */
 export const PROTOCOLS = {
+  ASL: {createClient: createAllStarClient},
+  ECHOLINK: {createClient: createEchoLinkClient, hasOwnDirectory: true},
+  IAX: {createClient: createIaxDirectClient},
   M17: {createClient: createM17Client},
 };

@@ -1,0 +1,33 @@
+import {Buffer} from 'buffer';
+import {hasTag, readTerminatedText} from '../packetFields';
+import {parseStationName} from './text';
+
+const TEXT_TAG = 'oNDATA';
+const CHAT_PATTERN = /^([^\s>]+)>([^]*)$/;
+/** thebridge marks the talker's line with `->`, and SvxLink with `> `. */
+const TALKER_LINE_PATTERN = /^(?:->|> )([A-Z0-9*][A-Z0-9*_/-]{2,}(?: .*)?)$/m;
+
+export function buildInfoPacket(lines) {
+  return Buffer.from(`${TEXT_TAG}\r${lines.join('\r')}\r\0`, 'latin1');
+}
+
+/**
+ * Returns `{chat: {sender, text}}` for a chat line, `{info, talker}` for station
+ * information or conference status, or else null. `talker` may be null.
+ */
+export function parseTextPacket(packet) {
+  if (!hasTag(packet, TEXT_TAG)) {
+    return null;
+  }
+  const text = readTerminatedText(packet, TEXT_TAG.length);
+  const chatMatch = CHAT_PATTERN.exec(text);
+  if (chatMatch) {
+    return {chat: {sender: chatMatch[1], text: chatMatch[2].trim()}};
+  }
+  const info = text
+    .replace(/^CONF /, '')
+    .replace(/\r\n?/g, '\n')
+    .trim();
+  const talkerMatch = TALKER_LINE_PATTERN.exec(info);
+  return {info, talker: talkerMatch && parseStationName(talkerMatch[1])};
+}
