@@ -1,8 +1,8 @@
 // What the local reflectors offer. This file also runs in the browser and on
 // the phone, so it imports nothing from Node.
 
-const PASSWORD = 'overlink-dev';
-const PASSWORD_LOGIN = {username: null, secret: PASSWORD};
+export const LOCAL_PASSWORD = 'overlink-dev';
+const PASSWORD_LOGIN = {username: null, secret: LOCAL_PASSWORD};
 
 /** Each local service listens on `portBase` plus its offset. */
 export const PORT_OFFSETS = {
@@ -41,7 +41,7 @@ export const LOCAL_SERVERS = [
   {
     network: 'IAX',
     portOffset: PORT_OFFSETS.iaxDirect,
-    credential: {username: 'iaxrpt', secret: PASSWORD},
+    credential: {username: 'iaxrpt', secret: LOCAL_PASSWORD},
     activeTargetId: '1999',
     echoTargetId: '1998',
     quietTargetId: '1997',
