@@ -69,6 +69,11 @@ export const dmrIdSchema = createIntegerSchema(
   'Enter your 7-digit DMR ID from radioid.net, without a hotspot suffix.',
 );
 
+export const nodeNumberSchema = z
+  .string()
+  .trim()
+  .regex(/^\d{1,10}$/, 'Enter the node number in digits.');
+
 export const hostSchema = z
   .string('Enter a host name or IP address.')
   .trim()

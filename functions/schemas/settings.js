@@ -5,6 +5,7 @@ import {
   createOptionalTextSchema,
   createRequiredTextSchema,
   hostSchema,
+  nodeNumberSchema,
   portSchema,
 } from './fields.js';
 
@@ -49,12 +50,7 @@ export const savedServerSchema = credentialSchema
     host: hostSchema,
     port: portSchema,
     username: createOptionalTextSchema(80),
-    node: allowBlank(
-      z
-        .string()
-        .trim()
-        .regex(/^\d{1,10}$/, 'Enter the node number in digits.'),
-    ),
+    node: allowBlank(nodeNumberSchema),
   })
   .refine(({network, username}) => network !== 'IAX' || username !== null, {
     path: ['username'],

@@ -68,14 +68,16 @@ export function createDirectoryList({
       await cache.writeManifest(manifest).catch(logFailure);
       return;
     }
-    const laterPages = Array.from({length: pageCount - 1}, (_, index) =>
-      callFunction('getDirectoryPage', {
-        directoryId,
-        revision,
-        pageIndex: index + 1,
-      }),
-    );
-    const pageTexts = await Promise.all([pageText, ...laterPages]);
+    const pageTexts = [pageText];
+    for (let pageIndex = 1; pageIndex < pageCount; pageIndex++) {
+      pageTexts.push(
+        await callFunction('getDirectoryPage', {
+          directoryId,
+          revision,
+          pageIndex,
+        }),
+      );
+    }
     const index = await cache.buildIndex(
       manifest,
       pageIndex => pageTexts[pageIndex],

@@ -3,8 +3,14 @@ import {initializeAuth} from 'firebase/auth';
 import {initializeFirestore} from 'firebase/firestore';
 import {getFunctions} from 'firebase/functions';
 
-/** `appName` tells apart several sets of clients in one process. */
+/**
+ * Returns null if `config` is not filled in. `appName` tells apart several sets
+ * of clients in one process.
+ */
 export function createFirebaseClients(config, authPersistence, appName) {
+  if (!config.apiKey || !config.projectId) {
+    return null;
+  }
   const app = initializeApp(config, appName);
   return {
     app,

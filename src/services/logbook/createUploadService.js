@@ -48,7 +48,7 @@ export function createUploadService({
     return {apiKey, formatRecord};
   }
 
-  /** Resolves to one `{errorMessage, isKeyRefused}` for each contact. */
+  /** Resolves to one `{errorMessage, isFatal}` for each contact. */
   async function uploadBatch(contacts, {apiKey, formatRecord}) {
     const records = contacts.map(formatRecord);
     const results = await callFunction('uploadContacts', {apiKey, records});
@@ -72,7 +72,7 @@ export function createUploadService({
   const getContacts = ids => ids.map(collection.get).filter(Boolean);
 
   return {
-    /** A cancellation or a refused key ends the upload after the current batch. */
+    /** A cancellation, a refused key or an unreachable QRZ ends the upload after the current batch. */
     async uploadContacts(ids, {onProgress, signal} = {}) {
       await collection.load();
       const options = getUploadOptions(getContacts(ids));
@@ -89,7 +89,7 @@ export function createUploadService({
           doneCount: summary.uploadedCount + summary.failedCount,
           totalCount: ids.length,
         });
-        if (signal?.aborted || results.some(result => result.isKeyRefused)) {
+        if (signal?.aborted || results.some(result => result.isFatal)) {
           break;
         }
       }

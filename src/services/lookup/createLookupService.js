@@ -1,6 +1,6 @@
 import {getBaseCallsign} from '../../utils/callsign';
 import {getGridDistanceKm} from '../../utils/gridSquare';
-import {findCountry} from './findCountry';
+import {findCountry, loadCountryFiles} from './findCountry';
 
 const MAX_CACHE_SIZE = 2000;
 
@@ -26,6 +26,8 @@ export function createLookupService({callFunction, getProfile}) {
 
   return {
     getCountry,
+    /** Blocks the thread once, so it is called before audio starts. */
+    loadCountries: loadCountryFiles,
     lookUpDmrId: dmrId => callCached('lookUpDmrId', {dmrId}).catch(() => null),
 
     async lookUpCallsign(text) {

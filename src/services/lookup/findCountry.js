@@ -8,7 +8,7 @@ const NO_ENTITY_PATTERN = /\/[MA]M$/;
 let countryFiles = null;
 
 /** The country file is large, so it is not evaluated at start-up. */
-function loadCountryFiles() {
+export function loadCountryFiles() {
   if (!countryFiles) {
     countryFiles = require('@ham2k/lib-country-files');
     countryFiles.setCountryFileData(countryFiles.BIGCTY);

@@ -100,6 +100,17 @@ export function createRemindersService({
     await rebuildSchedule();
   }
 
+  /** The system lists an app's notification settings only after it has asked once. */
+  function openSystemSettings() {
+    const {permission} = notificationStatus.getValue();
+    if (permission === 'undetermined') {
+      return requestPermission();
+    }
+    return notifications.openSettings(
+      permission === 'granted' ? 'alarms' : 'notifications',
+    );
+  }
+
   return {
     state,
     remove: collection.remove,
@@ -114,16 +125,8 @@ export function createRemindersService({
       await requestPermission();
     },
 
-    /** The system lists an app's notification settings only after it has asked once. */
-    openSystemSettings() {
-      const {permission} = notificationStatus.getValue();
-      if (permission === 'undetermined') {
-        return requestPermission();
-      }
-      return notifications.openSettings(
-        permission === 'granted' ? 'alarms' : 'notifications',
-      );
-    },
+    /** Null where the platform has no such settings page. */
+    openSystemSettings: notifications.openSettings ? openSystemSettings : null,
 
     start() {
       isRunning = true;

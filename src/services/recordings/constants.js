@@ -1,3 +1,1 @@
-export const SAMPLES_PER_SECOND = 8000;
-export const SAMPLES_PER_MS = SAMPLES_PER_SECOND / 1000;
-export const BYTES_PER_SAMPLE = 2;
+export const BYTES_PER_SAMPLE = Int16Array.BYTES_PER_ELEMENT;

@@ -1,9 +1,9 @@
-import {SAMPLES_PER_MS, SAMPLES_PER_SECOND} from './constants';
+import {SAMPLE_RATE, SAMPLES_PER_MS} from '../../radio/constants';
 
 // A side that sends nothing for this long has stopped talking.
 const IDLE_TIMEOUT_MS = 400;
 const MAX_PAUSE_MS = 2000;
-const BLOCK_LENGTH = SAMPLES_PER_SECOND;
+const BLOCK_LENGTH = SAMPLE_RATE;
 // Kept back from each block, for the other side's samples of the same moment.
 const OVERLAP_LENGTH = IDLE_TIMEOUT_MS * SAMPLES_PER_MS;
 const MIN_SAMPLE = -32768;

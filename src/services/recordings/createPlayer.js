@@ -1,18 +1,15 @@
+import {SAMPLE_RATE, SAMPLES_PER_MS} from '../../radio/constants';
 import {convertBytesToSamples, WAV_HEADER_LENGTH} from '../../radio/audio/wav';
 import {CodedError} from '../../utils/CodedError';
 import {createObservable} from '../../utils/createObservable';
 import {ErrorCode} from '../constants';
 import {updateObservable} from '../updateObservable';
-import {
-  BYTES_PER_SAMPLE,
-  SAMPLES_PER_MS,
-  SAMPLES_PER_SECOND,
-} from './constants';
+import {BYTES_PER_SAMPLE} from './constants';
 
 const IDLE_STATE = {recordingId: null, isPlaying: false, positionSec: 0};
 const REFILL_INTERVAL_MS = 100;
 const MIN_QUEUED_MS = 600;
-const READ_SAMPLE_COUNT = SAMPLES_PER_SECOND / 2;
+const READ_SAMPLE_COUNT = SAMPLE_RATE / 2;
 
 /** Plays one recording at a time, reading about a second ahead. */
 export function createPlayer({platform, recordings, diagnosticLog}) {
@@ -28,7 +25,7 @@ export function createPlayer({platform, recordings, diagnosticLog}) {
   function getPositionSec({stream, startIndex, nextIndex}) {
     return (
       Math.max(startIndex, nextIndex - stream.getQueuedMs() * SAMPLES_PER_MS) /
-      SAMPLES_PER_SECOND
+      SAMPLE_RATE
     );
   }
 
@@ -101,7 +98,7 @@ export function createPlayer({platform, recordings, diagnosticLog}) {
   async function startPlayback(recordingId, positionSec) {
     const {fileUri} = findRecording(recordingId);
     endPlayback();
-    const startIndex = Math.round(positionSec * SAMPLES_PER_SECOND);
+    const startIndex = Math.round(positionSec * SAMPLE_RATE);
     const playback = {
       fileUri,
       stream: platform.audioOutput.openStream(),

@@ -1,0 +1,10 @@
+import {findLocalServer} from './reflectors/localServers';
+
+/** The `networkHosts` that lead every target to its network's local reflector. */
+export function createLocalNetworkHosts({host, ports}) {
+  return {
+    getHost: () => host,
+    getPort: target =>
+      ports.reflectors + (findLocalServer(target)?.portOffset ?? 0),
+  };
+}
