@@ -24,6 +24,11 @@ const DEFAULTS = {
   hasDgId: false,
   // No directory gives an address, so every target carries `server`.
   requiresServer: false,
+  // The user's saved servers are the directory.
+  listsSavedServers: false,
+  // Any of several master servers reaches every target.
+  hasMasters: false,
+  usesDmrIdSuffix: false,
   // A user without a callsign may connect and listen.
   allowsListener: false,
   requiresDmrId: false,
@@ -91,6 +96,7 @@ export const NETWORKS = [
     id: 'DMR_BM',
     label: 'BrandMeister',
     defaultPort: 54006,
+    hasMasters: true,
     credential: {
       secretLabel: 'Hotspot security password',
       help: 'Set a hotspot security password in SelfCare at brandmeister.network. It is not your website password.',
@@ -100,6 +106,7 @@ export const NETWORKS = [
     ...DMR,
     id: 'DMR_TGIF',
     label: 'TGIF',
+    usesDmrIdSuffix: true,
     credential: {
       secretLabel: 'Hotspot security key',
       help: 'Copy your hotspot security key from User Security at tgif.network.',
@@ -109,6 +116,7 @@ export const NETWORKS = [
     ...DMR,
     id: 'DMR_OTHER',
     label: 'Other DMR',
+    usesDmrIdSuffix: true,
     requiresServer: true,
     credential: {
       secretLabel: 'Hotspot password',
@@ -205,6 +213,7 @@ export const NETWORKS = [
     id: 'IAX',
     label: 'IAX Direct',
     family: 'IAX',
+    listsSavedServers: true,
     requiresServer: true,
     credential: {
       usernameLabel: 'User name',
@@ -214,6 +223,13 @@ export const NETWORKS = [
     },
   },
 ].map(network => ({...DEFAULTS, ...network}));
+
+export const NETWORK_FAMILIES = [
+  ...new Set(NETWORKS.map(({family}) => family)),
+].map(family => ({
+  family,
+  networks: NETWORKS.filter(network => network.family === family),
+}));
 
 const NETWORKS_BY_ID = new Map(NETWORKS.map(network => [network.id, network]));
 const PREFIX_LENGTH = 3;

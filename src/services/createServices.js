@@ -1,0 +1,65 @@
+import {createAccountService} from './account/createAccountService';
+import {createAnnouncer} from './device/createAnnouncer';
+import {createPermissionService} from './device/createPermissionService';
+import {createDiagnosticLog} from './diagnostics/createDiagnosticLog';
+import {createSessionManager} from './session/createSessionManager';
+import {openSession} from './session/openSession';
+
+/**
+ * Builds the app's services on `platform`. `networkConfig` and `networkHosts`
+ * replace the real networks' addresses.
+ */
+export function createServices(platform, {networkConfig, networkHosts} = {}) {
+  const diagnosticLog = createDiagnosticLog();
+
+  function reportError(error) {
+    diagnosticLog.record('error', error.message);
+    platform.crashReporting.captureError(error);
+  }
+
+  if (!platform.firebase) {
+    return {isConfigured: false, reportError};
+  }
+
+  const account = createAccountService({platform, diagnosticLog});
+  const announcer = createAnnouncer(platform.announcements);
+  const permissions = createPermissionService(platform);
+  const session = createSessionManager({
+    account,
+    reportError,
+    openSession: userId =>
+      openSession({
+        platform,
+        userId,
+        account,
+        announcer,
+        permissions,
+        diagnosticLog,
+        reportError,
+        networkConfig,
+        networkHosts,
+      }),
+  });
+  account.start();
+
+  return {
+    isConfigured: true,
+    reportError,
+    account,
+    announcer,
+    permissions,
+    session,
+    connectivity: platform.connectivity,
+    desktopWindow: platform.desktopWindow,
+    deviceInfo: platform.deviceInfo,
+    location: platform.location,
+    MapComponent: platform.MapComponent,
+    onNotificationOpen: platform.notifications.onOpen,
+
+    async close() {
+      account.stop();
+      permissions.close();
+      await session.close();
+    },
+  };
+}

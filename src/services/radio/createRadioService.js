@@ -1,0 +1,118 @@
+import {createConnection} from '../../radio/connection/createConnection';
+import {
+  ConnectionEvent,
+  getConnectGateReason,
+  getTransmitGateReason,
+  UnkeyReason,
+} from '../../radio/constants';
+
+import {combineCleanups} from '../../utils/combineCleanups';
+import {bindAnnouncements} from './bindAnnouncements';
+import {bindForegroundService} from './bindForegroundService';
+import {bindHeardList} from './bindHeardList';
+import {bindRecorder} from './bindRecorder';
+import {bindStatus} from './bindStatus';
+import {bindTransmitEffects} from './bindTransmitEffects';
+import {createAudioRouting} from './createAudioRouting';
+import {createEngineSettings} from './createEngineSettings';
+import {createLinkNotice} from './createLinkNotice';
+import {createReplay} from './createReplay';
+
+/** Joins the radio engine to the user's data, the store and the device. */
+export function createRadioService(dependencies) {
+  const {platform, account, permissions, deviceSettings, credentials, servers} =
+    dependencies;
+  const engineSettings = createEngineSettings(dependencies);
+
+  const getStation = target => ({
+    ...account.state.getValue().profile,
+    dmrIdSuffix: deviceSettings.values.getValue().dmrIdSuffix,
+    credential: target ? dependencies.getCredential(target) : null,
+  });
+
+  const connection = createConnection({
+    platform,
+    networkConfig: dependencies.networkConfig,
+    resolveEndpoint: dependencies.resolveEndpoint,
+    getStation,
+    getSettings: engineSettings.values.getValue,
+    isMicrophonePermitted: () => permissions.isGranted('microphone'),
+  });
+  const context = {...dependencies, connection};
+  const stationSources = [
+    account.state,
+    credentials.state,
+    servers.list,
+    permissions.statuses,
+    engineSettings.values,
+  ];
+  const audioRouting = createAudioRouting(context);
+  const replay = createReplay(context);
+  const linkNotice = createLinkNotice(context);
+  const unbind = combineCleanups(
+    bindStatus(context),
+    bindHeardList(context),
+    bindAnnouncements(context),
+    bindTransmitEffects(context),
+    bindRecorder(context),
+    platform.foregroundService && bindForegroundService(context),
+    platform.desktopWindow?.onFocusLost(() =>
+      connection.unkey(UnkeyReason.INTERRUPTED),
+    ),
+    platform.desktopWindow?.onClose(connection.disconnect),
+    ...stationSources.map(source =>
+      source.subscribe(() => connection.refreshStation()),
+    ),
+    engineSettings.close,
+    audioRouting.close,
+    replay.close,
+    linkNotice.close,
+  );
+
+  return {
+    audioRouting,
+    replay,
+    linkNotice: linkNotice.code,
+    audioTest: connection.audioTest,
+    level: connection.level,
+    stationInfo: connection.stationInfo,
+
+    async connect({network, targetId, name, server}) {
+      const target = {network, targetId, name, ...(server && {server})};
+
+      const canTransmit =
+        getTransmitGateReason(target, getStation(target)) === null;
+      if (canTransmit && !permissions.isGranted('microphone')) {
+        // Listening starts without waiting for the answer.
+        permissions
+          .requestPermission('microphone')
+          .catch(dependencies.reportError);
+      }
+      await connection.connect(target);
+    },
+
+    async retryMicrophone() {
+      await permissions.recoverPermission('microphone');
+      connection.refreshStation();
+    },
+
+    disconnect: () => connection.disconnect(),
+    reconnect: () => connection.reconnectNow(),
+    pressPtt: connection.pressPtt,
+    releasePtt: connection.releasePtt,
+    togglePtt: connection.togglePtt,
+    unkey: () => connection.unkey(UnkeyReason.RELEASED),
+    sendDtmf: connection.sendDtmf,
+    getConnectGateReason: target =>
+      getConnectGateReason(target, getStation(target)),
+    onNotice: listener => connection.on(ConnectionEvent.NOTICE, listener),
+    onTransmitEnd: listener =>
+      connection.on(ConnectionEvent.TRANSMIT_END, listener),
+
+    async close() {
+      connection.audioTest.cancel();
+      await connection.disconnect();
+      unbind();
+    },
+  };
+}
