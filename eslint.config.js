@@ -112,7 +112,10 @@ module.exports = [
 
   restrictUiImports(['src/App.js', 'src/navigation/**'], []),
   restrictUiImports(['src/screens/**'], [NAVIGATORS]),
-  restrictUiImports(['src/{components,hooks}/**'], [NAVIGATORS, 'screens']),
+  restrictUiImports(
+    ['src/{components,hooks,messages}/**'],
+    [NAVIGATORS, 'screens'],
+  ),
   restrictUiImports(['src/{context,store,theme}/**'], VIEW_LAYERS),
   restrictAppImports(
     ['src/services/**'],

@@ -12,18 +12,19 @@ const ICONS_BY_TONE = {
   error: 'alert-circle-outline',
 };
 
-/** `action` is the props of an optional text button. */
+/** `action` is the props of an optional text button. Screen readers speak a banner that `isLive`. */
 const Banner = ({
   message,
   tone = 'warning',
   icon = ICONS_BY_TONE[tone],
   action,
+  isLive = true,
 }) => (
   <Card tone={tone} style={styles.banner}>
     <Icon name={icon} size={20} tone={tone} />
     <AppText
-      role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isLive && tone === 'error' ? 'alert' : undefined}
+      aria-live={isLive ? 'polite' : 'off'}
       variant="secondary"
       style={styles.message}>
       {message}

@@ -1,9 +1,16 @@
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
+import {getFaintTint} from '../theme/colors';
 import {radii, spacing} from '../theme/spacing';
 
-/** `tone` names the theme color of the outline. */
-const Card = ({tone = 'border', style, ...viewProps}) => {
+/** `tone` names the theme color of the outline and, with `isTinted`, of the fill. */
+const Card = ({
+  tone = 'border',
+  isTinted = false,
+  style,
+  children,
+  ...viewProps
+}) => {
   const {colors} = useTheme();
   return (
     <View
@@ -12,8 +19,18 @@ const Card = ({tone = 'border', style, ...viewProps}) => {
         {backgroundColor: colors.surface, borderColor: colors[tone]},
         style,
       ]}
-      {...viewProps}
-    />
+      {...viewProps}>
+      {isTinted && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            styles.tint,
+            {backgroundColor: getFaintTint(colors[tone])},
+          ]}
+        />
+      )}
+      {children}
+    </View>
   );
 };
 
@@ -24,6 +41,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: 1,
   },
+  tint: {borderRadius: radii.card - 1},
 });
 
 export default Card;

@@ -1,32 +1,33 @@
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
+import {useIsShortWindow} from '../hooks/useIsShortWindow';
 import {getTint} from '../theme/colors';
 import {radii, spacing} from '../theme/spacing';
 import AppText from './AppText';
 import Column from './Column';
 import Icon from './Icon';
 
-const MIN_HEIGHT_FOR_RING = 720;
-
 /** Fills a screen that has nothing to list. `children` are its buttons. */
 const EmptyState = ({icon, tone = 'accent', title, message, children}) => {
   const {colors} = useTheme();
-  const hasRing = useWindowDimensions().height >= MIN_HEIGHT_FOR_RING;
+  const hasRing = !useIsShortWindow();
 
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}>
-      <View style={hasRing && [styles.ring, {borderColor: colors.border}]}>
-        <View
-          style={[
-            styles.disc,
-            hasRing && styles.largeDisc,
-            {backgroundColor: getTint(colors[tone])},
-          ]}>
-          <Icon name={icon} size={hasRing ? 42 : 30} tone={tone} />
+      {icon && (
+        <View style={hasRing && [styles.ring, {borderColor: colors.border}]}>
+          <View
+            style={[
+              styles.disc,
+              hasRing && styles.largeDisc,
+              {backgroundColor: getTint(colors[tone])},
+            ]}>
+            <Icon name={icon} size={hasRing ? 42 : 30} tone={tone} />
+          </View>
         </View>
-      </View>
+      )}
       <Column gap="xs" style={styles.column}>
         <AppText role="heading" aria-level={2} variant="subtitle" isCentered>
           {title}

@@ -13,6 +13,7 @@ const Touchable = ({
     <Pressable
       role={role}
       disabled={disabled}
+      tabIndex={0}
       style={({pressed}) => [
         styles.focusRing,
         style,

@@ -8,6 +8,7 @@ export const sizes = {
   formWidth: 440,
   readableWidth: 720,
   wideBreakpoint: 900,
+  shortBreakpoint: 700,
 };
 
 /** Centers content and caps it at a readable width. */

@@ -3,7 +3,7 @@ import ChipGroup from '../ChipGroup';
 import Field from './Field';
 
 /** A single choice bound to the field `name` of a form's `control`. */
-const ChipField = ({control, name, label, hint, options}) => {
+const ChipField = ({control, name, label, hint, options, isScrollable}) => {
   const {field, fieldState} = useController({control, name});
 
   return (
@@ -11,6 +11,7 @@ const ChipField = ({control, name, label, hint, options}) => {
       <ChipGroup
         label={label}
         options={options}
+        isScrollable={isScrollable}
         value={field.value}
         onChange={field.onChange}
       />

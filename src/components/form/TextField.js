@@ -11,6 +11,11 @@ const INPUT_PROPS_BY_TYPE = {
   email: {...VERBATIM, inputMode: 'email', autoComplete: 'email'},
   host: {...VERBATIM, inputMode: 'url', isMonospace: true},
   number: {inputMode: 'numeric', isMonospace: true},
+  numericText: {
+    ...VERBATIM,
+    keyboardType: 'numbers-and-punctuation',
+    isMonospace: true,
+  },
   identifier: {
     autoCapitalize: 'characters',
     autoCorrect: false,

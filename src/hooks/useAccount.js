@@ -1,0 +1,10 @@
+import {useServices} from '../context/ServicesContext';
+import {useObservable} from './useObservable';
+
+export function useAccount() {
+  return useObservable(useServices().account.state);
+}
+
+export function useProfile() {
+  return useAccount().profile;
+}

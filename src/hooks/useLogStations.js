@@ -1,0 +1,44 @@
+import {useCallback} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useServices} from '../context/ServicesContext';
+import {useToast} from '../context/ToastContext';
+import {Route} from '../navigation/constants';
+import {formatCount} from '../utils/formatText';
+import {useErrorToast} from './useErrorToast';
+
+/** Returns `logStations(heardEntries)`, which logs each station once. */
+export function useLogStations() {
+  const {logbook} = useServices();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const showError = useErrorToast();
+
+  return useCallback(
+    entries => {
+      function confirmContacts(contacts) {
+        if (contacts.length === 1) {
+          const [{id, callsign}] = contacts;
+          showToast({
+            message: `Logged ${callsign}`,
+            action: {
+              label: 'Edit',
+              onPress: () =>
+                navigation.navigate(Route.CONTACT_FORM, {contactId: id}),
+            },
+          });
+        } else if (contacts.length > 1) {
+          showToast({
+            message: `Logged ${formatCount(contacts.length, 'station')}`,
+            action: {
+              label: 'Undo',
+              onPress: () =>
+                logbook.remove(contacts.map(({id}) => id)).catch(showError),
+            },
+          });
+        }
+      }
+      return logbook.logHeardEntries(entries).then(confirmContacts, showError);
+    },
+    [logbook, navigation, showToast, showError],
+  );
+}

@@ -1,0 +1,51 @@
+import {useMemo} from 'react';
+import {StyleSheet} from 'react-native';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createStackNavigator} from '@react-navigation/stack';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useTheme} from '../context/ThemeContext';
+import FocusBoundary from './FocusBoundary';
+
+const Stack = createStackNavigator();
+const DOCUMENT_TITLE = {enabled: false};
+
+const renderScreenLayout = ({children}) => (
+  <FocusBoundary>{children}</FocusBoundary>
+);
+
+/** The app's one stack. `screens` maps route names to components; the first opens first. */
+const StackNavigator = ({screens}) => {
+  const {colors, isDark} = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {...DefaultTheme.colors, background: colors.background},
+    }),
+    [colors, isDark],
+  );
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator
+        screenLayout={renderScreenLayout}
+        screenOptions={{
+          headerShown: false,
+          cardStyle: styles.card,
+          ...(isMotionReduced && {animation: 'none'}),
+        }}>
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+const styles = StyleSheet.create({
+  // Bounds the card's height, which lists need in order to virtualize.
+  card: {flex: 1},
+});
+
+export default StackNavigator;

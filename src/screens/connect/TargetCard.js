@@ -1,0 +1,47 @@
+import {useNavigation} from '@react-navigation/native';
+import {useSelector} from 'react-redux';
+import IconButton from '../../components/IconButton';
+import ListGroup from '../../components/list/ListGroup';
+import PressableRow from '../../components/list/PressableRow';
+import FavoriteButton from '../../components/connection/FavoriteButton';
+import TargetSummary from '../../components/connection/TargetSummary';
+import {useServices} from '../../context/ServicesContext';
+import {getSpokenTarget} from '../../messages/targetMessages';
+import {Route} from '../../navigation/constants';
+import {selectConnection} from '../../store/connectionSlice';
+
+const selectIsFullDuplex = state => selectConnection(state).isFullDuplex;
+
+const TargetCard = ({target}) => {
+  const navigation = useNavigation();
+  const {radio} = useServices();
+  const isFullDuplex = useSelector(selectIsFullDuplex);
+
+  return (
+    <ListGroup>
+      <PressableRow
+        aria-label={`Details of ${getSpokenTarget(target)}`}
+        onPress={() => navigation.navigate(Route.TARGET_DETAILS, {row: target})}
+        accessory={
+          <>
+            <FavoriteButton target={target} />
+            <IconButton
+              variant="raised"
+              icon="link-variant-off"
+              tone="error"
+              label="Disconnect"
+              onPress={radio.disconnect}
+            />
+          </>
+        }>
+        <TargetSummary
+          target={target}
+          titleVariant="heading"
+          suffix={isFullDuplex && 'full duplex'}
+        />
+      </PressableRow>
+    </ListGroup>
+  );
+};
+
+export default TargetCard;

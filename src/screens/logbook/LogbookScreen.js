@@ -1,0 +1,137 @@
+import {useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Button from '../../components/Button';
+import Column from '../../components/Column';
+import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
+import LoadingList from '../../components/list/LoadingList';
+import NoResults from '../../components/NoResults';
+import SearchField from '../../components/SearchField';
+import SyncBanner from '../../components/SyncBanner';
+import Toolbar from '../../components/Toolbar';
+import {useServices} from '../../context/ServicesContext';
+import {useObservable} from '../../hooks/useObservable';
+import {useStyles} from '../../hooks/useStyles';
+import {Route} from '../../navigation/constants';
+import {radii, readableColumn, spacing} from '../../theme/spacing';
+import ContactList from './ContactList';
+import LogbookSheet from './LogbookSheet';
+import LogbookTotals from './LogbookTotals';
+import SelectionBar from './SelectionBar';
+
+const LogbookScreen = ({navigation}) => {
+  const styles = useStyles(createStyles);
+  const {logbook} = useServices();
+  const totals = useObservable(logbook.state);
+  const [query, setQuery] = useState('');
+  // Null outside selection mode.
+  const [selectedIds, setSelectedIds] = useState(null);
+  const [sheetPage, setSheetPage] = useState(null);
+  const items = useMemo(
+    () => (totals.isLoaded ? logbook.search(query).items : []),
+    [logbook, totals, query],
+  );
+
+  const hasContacts = totals.contactCount > 0;
+  const addContactAction = {
+    icon: 'plus',
+    label: 'Add contact',
+    onPress: () => navigation.navigate(Route.CONTACT_FORM),
+  };
+
+  const handleUpload = () => {
+    setSheetPage({name: 'upload', contactIds: [...selectedIds]});
+    setSelectedIds(null);
+  };
+
+  const renderContent = () => {
+    if (!totals.isLoaded) {
+      return <LoadingList label="Loading your logbook" />;
+    }
+    if (!hasContacts) {
+      return (
+        <EmptyState
+          icon="notebook-outline"
+          title="No contacts yet"
+          message="Log the next station you talk to, or bring your log from another program.">
+          <Button {...addContactAction} />
+          <Button
+            variant="secondary"
+            label="Import ADIF file"
+            onPress={() => setSheetPage({name: 'import'})}
+          />
+        </EmptyState>
+      );
+    }
+    if (items.length === 0) {
+      return <NoResults query={query} action={addContactAction} />;
+    }
+    return (
+      <View style={styles.listArea}>
+        <ContactList
+          items={items}
+          scrollResetKey={query}
+          selectedIds={selectedIds}
+          onSelectionChange={setSelectedIds}
+        />
+        {!selectedIds && (
+          <Button {...addContactAction} style={styles.floatingButton} />
+        )}
+      </View>
+    );
+  };
+
+  return (
+    <Column isFlexible>
+      <Toolbar>
+        <SyncBanner offlineMessage="You’re offline. New contacts will sync later." />
+        {hasContacts && !selectedIds && <LogbookTotals totals={totals} />}
+        {selectedIds && (
+          <SelectionBar
+            items={items}
+            selectedIds={selectedIds}
+            onSelectionChange={setSelectedIds}
+            onUpload={handleUpload}
+          />
+        )}
+        {hasContacts && (
+          <SearchField
+            label="Search the logbook"
+            placeholder="Callsign, name or country"
+            value={query}
+            onChange={setQuery}>
+            <IconButton
+              variant="outlined"
+              icon="dots-horizontal"
+              label="Logbook actions"
+              onPress={() => setSheetPage({name: 'menu'})}
+            />
+          </SearchField>
+        )}
+      </Toolbar>
+      {renderContent()}
+      {sheetPage && (
+        <LogbookSheet
+          page={sheetPage}
+          onPageChange={setSheetPage}
+          onStartSelection={() => setSelectedIds(new Set())}
+        />
+      )}
+    </Column>
+  );
+};
+
+const createStyles = colors =>
+  StyleSheet.create({
+    listArea: {...readableColumn, flex: 1},
+    floatingButton: {
+      position: 'absolute',
+      right: spacing.lg,
+      bottom: spacing.lg,
+      minHeight: 56,
+      borderRadius: radii.tile,
+      boxShadow: `0 6px 16px ${colors.shadow}`,
+    },
+  });
+
+export default LogbookScreen;

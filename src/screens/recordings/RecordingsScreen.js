@@ -1,0 +1,47 @@
+import {useEffect} from 'react';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import CardList from '../../components/list/CardList';
+import Screen from '../../components/Screen';
+import SecondaryText from '../../components/SecondaryText';
+import Toolbar from '../../components/Toolbar';
+import {useServices} from '../../context/ServicesContext';
+import {useObservable} from '../../hooks/useObservable';
+import {useOpenTab} from '../../hooks/useOpenTab';
+import {Route} from '../../navigation/constants';
+import {formatCount} from '../../utils/formatText';
+import RecordingRow from './RecordingRow';
+
+const renderRow = recording => <RecordingRow recording={recording} />;
+
+const RecordingsScreen = () => {
+  const {recordings, player} = useServices();
+  const list = useObservable(recordings.list);
+  const openTab = useOpenTab();
+  useEffect(() => () => player.stop(), [player]);
+
+  return (
+    <Screen title="Recordings">
+      {list.length === 0 ? (
+        <EmptyState
+          icon="record-circle-outline"
+          title="No recordings yet"
+          message="Press Record while connected to keep both sides of a contact.">
+          <Button
+            label="Go to Connect"
+            onPress={() => openTab(Route.CONNECT)}
+          />
+        </EmptyState>
+      ) : (
+        <>
+          <Toolbar>
+            <SecondaryText>{`${formatCount(list.length, 'recording')}, kept on this device only`}</SecondaryText>
+          </Toolbar>
+          <CardList items={list} renderRow={renderRow} />
+        </>
+      )}
+    </Screen>
+  );
+};
+
+export default RecordingsScreen;

@@ -1,0 +1,1 @@
+export const INBOX_QUERY_KEY = ['reportInbox'];
