@@ -39,6 +39,10 @@ export function createFakeNetwork() {
     return listeners.get(key);
   }
 
+  function deliverDatagram({packet, source, destination}) {
+    udpReceivers.get(formatKey(destination))?.(packet, source);
+  }
+
   async function openUdpSocket({localAddress, localPort, onMessage}) {
     const source = {
       address: localAddress ?? DEFAULT_ADDRESS,
@@ -47,11 +51,9 @@ export function createFakeNetwork() {
     return {
       ...bind(udpReceivers, source, onMessage),
       send(bytes, destination) {
-        const packet = Buffer.from(bytes);
-        const deliver = () =>
-          udpReceivers.get(formatKey(destination))?.(packet, source);
-        routeDatagram({packet, source, destination}).forEach(delayMs =>
-          setTimeout(deliver, delayMs),
+        const datagram = {packet: Buffer.from(bytes), source, destination};
+        routeDatagram(datagram).forEach(delayMs =>
+          setTimeout(deliverDatagram, delayMs, datagram),
         );
       },
     };
@@ -60,18 +62,27 @@ export function createFakeNetwork() {
   async function openTcpSocket({address, port, onData, onClose}) {
     const acceptClient = findListener(tcpListeners, formatKey({address, port}));
 
+    // Timers with equal delays can fire out of order; a queue cannot.
+    const pendingEvents = [];
+
+    function queueEvent(runEvent) {
+      pendingEvents.push(runEvent);
+      setTimeout(() => pendingEvents.shift()(), 0);
+    }
+
     const createWriter = deliver => bytes => {
       if (tcpConnections.has(close)) {
-        setTimeout(deliver, 0, Buffer.from(bytes));
+        const segment = Buffer.from(bytes);
+        queueEvent(() => deliver(segment));
       }
     };
 
     function close() {
       if (tcpConnections.delete(close)) {
-        setTimeout(() => {
+        queueEvent(() => {
           server.onClose?.();
           onClose(null);
-        }, 0);
+        });
       }
     }
 
@@ -111,6 +122,7 @@ export function createFakeNetwork() {
       },
     },
 
+    deliverDatagram,
     getOpenSocketCount: () => udpReceivers.size + tcpConnections.size,
 
     /**

@@ -54,7 +54,7 @@ export function createHeadlessConnection(options, audioInput) {
 
   return createConnection({
     platform: {
-      sockets: options.sockets ?? nodeSockets,
+      sockets: nodeSockets,
       dns: nodeDns,
       http: nodeHttp,
       connectivity: createFakeConnectivity(),

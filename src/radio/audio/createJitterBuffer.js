@@ -3,6 +3,8 @@ import {createJitterEstimator} from './createJitterEstimator';
 /** A missing frame is awaited until the output has only this much left. */
 const LOW_WATER_MS = 25;
 const MAX_JITTER_MS = 300;
+/** The next late packet may be later than any seen so far. */
+const JITTER_HEADROOM_MS = 10;
 /** An underrun longer than this stops playout, and buffering starts over. */
 const MAX_CONCEALMENT_MS = 400;
 /** A larger jump in `frameIndex` is a new numbering, not loss or reordering. */
@@ -40,7 +42,7 @@ export function createJitterBuffer({
   let timer = null;
 
   const getTargetDelayMs = jitterMs =>
-    Math.max(minBufferMs, jitterMs) + LOW_WATER_MS;
+    Math.max(minBufferMs, jitterMs + JITTER_HEADROOM_MS) + LOW_WATER_MS;
 
   function getJitterMs() {
     const jitterMs = estimator.getTransitRangeMs() - packetSpanMs;

@@ -1,5 +1,6 @@
 import {convertDbToMeterLevel, measureLevelDb} from '../audio/levels';
 import {Tone, createTonePlayer} from '../audio/tones';
+import {createEncoder} from '../codecs';
 import {ConnectionEvent, TIMEOUT_WARNING_SEC, UnkeyReason} from '../constants';
 import {getNetwork} from '../networks';
 import {createReceiver} from './createReceiver';
@@ -20,6 +21,8 @@ export function openSession({
   onLevel,
 }) {
   const network = getNetwork(target.network);
+  // Loads the codec and its tables now, so that the first key-up does not wait.
+  createEncoder(network.codecId);
   const codecStage = openCodecStage({
     target,
     onNotice: notice => emit(ConnectionEvent.NOTICE, notice),
