@@ -11,7 +11,10 @@ const TWO_PI = 2 * PI;
 const NOISE_BAND_COUNT = 50;
 const NOISE_BAND_RADIANS = PI / NOISE_BAND_COUNT;
 const HILBERT_RADIUS = 11;
-const HILBERT_SCALE = 2 / PI;
+// Below the exact 2/π, since fast phase changes cancel in the cross-fade.
+const HILBERT_SCALE = 0.42;
+// Nominally 2; the excess makes up for the 0.5 dB lost in cross-fades.
+const AMPLITUDE_PER_MAGNITUDE = 2.12;
 const MIN_MAGNITUDE = 0.01;
 
 /** Renders harmonic models, 10 ms apart, as continuous speech. */
@@ -67,7 +70,7 @@ export function createHarmonicSynthesizer() {
     for (let index = 0; index < harmonicCount; index++) {
       if (voicing[index]) {
         addSinusoid(
-          2 * magnitudes[index],
+          AMPLITUDE_PER_MAGNITUDE * magnitudes[index],
           (index + 1) * fundamentalRadians,
           (index + 1) * phase + computeEnvelopePhase(index),
         );
@@ -85,7 +88,8 @@ export function createHarmonicSynthesizer() {
     magnitudes,
     voicing,
   }) {
-    const scale = 2 * sqrt(NOISE_BAND_RADIANS / fundamentalRadians);
+    const scale =
+      AMPLITUDE_PER_MAGNITUDE * sqrt(NOISE_BAND_RADIANS / fundamentalRadians);
     for (let band = 0; band < NOISE_BAND_COUNT; band++) {
       const radians = (band + generateRandom()) * NOISE_BAND_RADIANS;
       const index = ((radians / fundamentalRadians + 0.5) | 0) - 1;

@@ -6,12 +6,14 @@ const {PI, abs, cos, floor, log, max, min, sqrt} = Math;
 const MIN_PERIOD = 20;
 const DECIMATION_FACTOR = 2;
 const MIN_LAG = MIN_PERIOD / DECIMATION_FACTOR;
-const CORRELATION_LENGTH = 72;
+const CORRELATION_LENGTH = 64;
+const PRE_EMPHASIS = 0.7;
 
 // A candidate's score is its correlation plus these weighted terms.
 const COMB_WEIGHT = 1;
 const CONTINUITY_WEIGHT = 0.3;
-const LONG_PERIOD_PENALTY = 0.05;
+// The analysis window lowers the comb score of long periods.
+const LOG_PERIOD_WEIGHT = 0.08;
 const MAX_CONTINUOUS_LOG_RATIO = 0.3;
 const MIN_CANDIDATE_RATIO = 0.5;
 const COMB_BIN_COUNT = 128;
@@ -21,15 +23,18 @@ const REFINEMENT_STEP = 0.004;
 const REFINEMENT_STEP_COUNT = 8;
 const REFINEMENT_BIN_COUNT = 160;
 
-/** Low-pass filters at about 1 kHz (a triangular kernel) and halves the rate. */
+/** Keeps the band below about 1 kHz, with rumble reduced, at half the rate. */
 function decimate(samples, output) {
   const end = output.length - 1;
+  let previous = 0;
   for (let index = 1; index < end; index++) {
     const center = DECIMATION_FACTOR * index;
-    output[index] =
+    const current =
       3 * samples[center] +
       2 * (samples[center - 1] + samples[center + 1]) +
       (samples[center - 2] + samples[center + 2]);
+    output[index] = index > 1 ? current - PRE_EMPHASIS * previous : 0;
+    previous = current;
   }
 }
 
@@ -119,8 +124,8 @@ export function createPitchEstimator({historyLength, maxPeriod}) {
     return (
       correlation +
       COMB_WEIGHT * computeCombScore(spectrum, period) +
-      CONTINUITY_WEIGHT * trackConfidence * continuity -
-      LONG_PERIOD_PENALTY * log(period)
+      CONTINUITY_WEIGHT * trackConfidence * continuity +
+      LOG_PERIOD_WEIGHT * log(period)
     );
   }
 

@@ -11,7 +11,7 @@ import {
 const {PI, cos, max, round, sin} = Math;
 
 const WINDOW_LENGTH = 279;
-const DC_FILTER_POLE = 0.985;
+const DC_FILTER_POLE = 0.99;
 const MIN_WINDOW_CORRELATION = 0.25;
 
 const analysisWindow = createAnalysisWindow(WINDOW_LENGTH);

@@ -105,6 +105,8 @@ export const ambeDstar = createMbeCodec({
   packData: indices => writeIndices(indices, BIT_INDICES_BY_FIELD, DATA_LENGTH),
   parseData,
   pitches: PITCHES,
+  // Radios read 64 to 119 in an unvoiced frame as an early end of voicing.
+  unvoicedPitchIndex: 123,
   decodePitch: indices => PITCHES[indices[PITCH_FIELD]] ?? SILENCE_PITCH,
   gainLevels: GAIN_LEVELS,
   gainPrediction: 0,

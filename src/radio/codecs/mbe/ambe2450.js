@@ -95,6 +95,7 @@ const format = {
   ...createAmbeSpectrum(tables),
   ...createAmbeVoicing(tables.VOICING_PATTERNS, ENCODABLE_VOICING_INDICES),
   pitches: PITCHES,
+  unvoicedPitchIndex: 119,
   decodePitch,
   gainLevels: tables.GAIN_LEVELS,
   gainPrediction: 0.5,

@@ -78,7 +78,7 @@ function createPrbaBasis(order, blockLengths) {
 /** A block ignores the coefficients that it is too short for. */
 function createHigherOrderBasis(length) {
   return createRange(2, 4).map(order =>
-    order < length ? createDctBasis(order, length) : [],
+    order < length ? createDctBasis(order, length) : Array(length).fill(0),
   );
 }
 

@@ -6,8 +6,8 @@ import {createMbeEncoder} from './encoder';
  *
  * - Bits: `packData(indices, frameIndex)`, `parseData(data)` returning
  *   `{type, indices, tone}`, and an optional `channelCode` around them.
- * - Pitch: `pitches` ({fundamentalRadians, harmonicCount} by pitch index) and
- *   `decodePitch(indices)`.
+ * - Pitch: `pitches` ({fundamentalRadians, harmonicCount} by pitch index),
+ *   `unvoicedPitchIndex` and `decodePitch(indices)`.
  * - Voicing: `encodeVoicing(preferences, model)` and `decodeVoicing(index, model)`.
  * - Magnitudes: `gainLevels`, `gainPrediction`, `getGainOffset(shape, harmonicCount)`,
  *   `getPredictionCoefficient(harmonicCount)`, `getShapeStages(harmonicCount)` and

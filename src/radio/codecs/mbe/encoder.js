@@ -1,19 +1,32 @@
-import {MAX_HARMONIC_COUNT, createHarmonicModel} from '../dsp/harmonicModel';
+import {
+  MAX_HARMONIC_COUNT,
+  RADIANS_PER_HZ,
+  createHarmonicModel,
+} from '../dsp/harmonicModel';
 import {findNearestIndex} from '../dsp/math';
+import {measureMagnitudes} from '../dsp/spectrum';
 import {createSpeechAnalyzer} from '../dsp/speechAnalyzer';
+import {estimateVoicing} from './estimateVoicing';
 import {PITCH_FIELD, VOICING_FIELD} from './frameFields';
 import {createMagnitudeQuantizer} from './magnitudeQuantizer';
-import {
-  computePerceptualWeights,
-  estimateMagnitudes,
-  estimateVoicing,
-} from './modelAnalysis';
 
 const {PI, log2, max} = Math;
 
-// Noise has no pitch; this period sets the resolution of its spectrum.
-const UNVOICED_PERIOD = 80;
 const MIN_CODED_MAGNITUDE = 0.05;
+const MIN_AUDIBLE_MAGNITUDE = 1;
+const LOUDNESS_EXPONENT = 0.6;
+const CRITICAL_BAND_OFFSET_HZ = 400;
+
+/** An error is more audible in a loud harmonic, and where critical bands are narrow. */
+function computePerceptualWeights(model, weights) {
+  const {fundamentalRadians, harmonicCount, magnitudes} = model;
+  const fundamentalHz = fundamentalRadians / RADIANS_PER_HZ;
+  for (let index = 0; index < harmonicCount; index++) {
+    weights[index] =
+      (magnitudes[index] + MIN_AUDIBLE_MAGNITUDE) ** LOUDNESS_EXPONENT /
+      ((index + 1) * fundamentalHz + CRITICAL_BAND_OFFSET_HZ);
+  }
+}
 
 export function createMbeEncoder(format) {
   const periods = format.pitches.map(
@@ -28,9 +41,11 @@ export function createMbeEncoder(format) {
   const weights = new Float64Array(MAX_HARMONIC_COUNT);
   let frameIndex = 0;
 
-  function quantizePitch(period) {
-    indices[PITCH_FIELD] = findNearestIndex(periods, period);
-    Object.assign(model, format.pitches[indices[PITCH_FIELD]]);
+  /** Also measures the magnitudes at the harmonics of the quantized pitch. */
+  function selectPitch(pitchIndex, power) {
+    indices[PITCH_FIELD] = pitchIndex;
+    Object.assign(model, format.pitches[pitchIndex]);
+    measureMagnitudes(power, model);
   }
 
   /** Returns whether any harmonic is voiced. */
@@ -58,12 +73,11 @@ export function createMbeEncoder(format) {
 
   function encodeFrame(samples) {
     const analysis = analyzer.analyzeFrame(samples);
-    quantizePitch(analysis.period);
+    selectPitch(findNearestIndex(periods, analysis.period), analysis.power);
     const isVoiced = quantizeVoicing(analysis);
     if (!isVoiced) {
-      quantizePitch(UNVOICED_PERIOD);
+      selectPitch(format.unvoicedPitchIndex, analysis.power);
     }
-    estimateMagnitudes(analysis, isVoiced, model);
     quantizeMagnitudes();
     const data = format.packData(indices, frameIndex++);
     return format.channelCode ? format.channelCode.encode(data) : data;

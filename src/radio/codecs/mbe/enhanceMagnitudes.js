@@ -2,7 +2,8 @@ import {MAX_HARMONIC_COUNT, reshapeMagnitudes} from '../dsp/harmonicModel';
 
 const {PI, cos, max, min, sqrt} = Math;
 
-const MIN_ENHANCEMENT_WEIGHT = 0.5;
+// The standard allows 0.5, which costs intelligibility.
+const MIN_ENHANCEMENT_WEIGHT = 0.65;
 const MAX_ENHANCEMENT_WEIGHT = 1.2;
 const UNCHANGED_FRACTION = 1 / 8;
 

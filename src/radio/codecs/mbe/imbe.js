@@ -128,6 +128,8 @@ export const imbe = createMbeCodec({
   packData,
   parseData,
   pitches: PITCHES,
+  // Radios read 128 to 183 in an unvoiced frame as an early end of voicing.
+  unvoicedPitchIndex: 127,
   decodePitch,
   decodeVoicing,
   encodeVoicing,

@@ -3,7 +3,6 @@ import {interpolateAt} from '../dsp/math';
 const {abs, log, min, round, sqrt} = Math;
 
 const MAX_GLIDE_LOG_RATIO = 0.25;
-const GEOMETRIC_SHARE = 0.5;
 
 function computeVoicedPower({harmonicCount, magnitudes, voicing}) {
   let power = 0;
@@ -46,9 +45,7 @@ export function interpolateModels(start, end, middle) {
       interpolateAt(start.magnitudes, start.harmonicCount, startPosition);
     const endMagnitude =
       endScale * interpolateAt(end.magnitudes, end.harmonicCount, endPosition);
-    magnitudes[harmonic - 1] =
-      GEOMETRIC_SHARE * sqrt(startMagnitude * endMagnitude) +
-      ((1 - GEOMETRIC_SHARE) * (startMagnitude + endMagnitude)) / 2;
+    magnitudes[harmonic - 1] = sqrt(startMagnitude * endMagnitude);
     voicing[harmonic - 1] =
       startMagnitude > endMagnitude
         ? start.voicing[(startPosition + 0.5) | 0]

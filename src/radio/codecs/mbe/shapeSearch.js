@@ -4,8 +4,6 @@ import {MAX_DIMENSION} from './codebooks';
 import {FIRST_SHAPE_FIELD} from './frameFields';
 import {addScaledVector} from './shapeStages';
 
-const SEARCH_PASS_COUNT = 2;
-
 const createVector = () => new Array(MAX_DIMENSION).fill(0);
 
 const gram = createVector().map(createVector);
@@ -35,9 +33,9 @@ function projectOntoStages(stages, error, harmonicCount) {
   stages.forEach(({start, basis}, stageIndex) => {
     for (let axis = 0; axis < basis.length; axis++) {
       const vector = basis[axis];
+      const energy = computeDotProduct(vector, vector, 0);
       const coefficient =
-        computeDotProduct(vector, error, start) /
-        computeDotProduct(vector, vector, 0);
+        energy > 0 ? computeDotProduct(vector, error, start) / energy : 0;
       coefficientsByStage[stageIndex][axis] = coefficient;
       addScaledVector(error, start, vector, -coefficient);
     }
@@ -47,8 +45,8 @@ function projectOntoStages(stages, error, harmonicCount) {
 /**
  * Writes to `indices` the entries whose sum is nearest to `error`, by weighted
  * squared distance. A constant offset is free, since the gain follows later.
- * Stages are revisited in turn, so that each can offset the errors of the others
- * where `weights` is high. Overwrites `error`.
+ * Each stage offsets the errors of those quantized before it where `weights` is
+ * high. Overwrites `error`.
  */
 export function searchShape({stages, error, weights, harmonicCount}, indices) {
   projectOntoStages(stages, error, harmonicCount);
@@ -98,18 +96,15 @@ export function searchShape({stages, error, weights, harmonicCount}, indices) {
       const change = codebook.getValue(entryIndex, axis) - coefficients[axis];
       addScaledVector(error, start, basis[axis], -change);
       errorSum -= change * basisSums[axis];
-      coefficients[axis] += change;
     }
     return entryIndex;
   }
 
   // The coarse stages come last in a frame and go first here.
-  for (let pass = 0; pass < SEARCH_PASS_COUNT; pass++) {
-    for (let index = stages.length - 1; index >= 0; index--) {
-      indices[FIRST_SHAPE_FIELD + index] = selectEntry(
-        stages[index],
-        coefficientsByStage[index],
-      );
-    }
+  for (let index = stages.length - 1; index >= 0; index--) {
+    indices[FIRST_SHAPE_FIELD + index] = selectEntry(
+      stages[index],
+      coefficientsByStage[index],
+    );
   }
 }
