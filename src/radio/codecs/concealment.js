@@ -1,6 +1,6 @@
 // The gain after 0, 1, 2 and 3 consecutive lost frames. Later ones are muted.
 const GAINS_BY_LOST_COUNT = [1, 0.9, 0.5, 0];
-const MAX_CONCEALED_FRAME_COUNT = GAINS_BY_LOST_COUNT.length - 1;
+export const MAX_CONCEALED_FRAME_COUNT = GAINS_BY_LOST_COUNT.length - 1;
 const FADE_IN_SAMPLE_COUNT = 40;
 
 function applyGainRamp(samples, sampleCount, startGain, endGain) {
