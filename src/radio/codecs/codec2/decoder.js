@@ -63,7 +63,7 @@ export function createCodec2Decoder(mode) {
     model.fundamentalRadians = pitchHz * RADIANS_PER_HZ;
     model.harmonicCount = Math.floor(SAMPLE_RATE / 2 / pitchHz);
     model.voicing.fill(Number(isVoiced));
-    sampleEnvelope({lsps, energyDb}, model);
+    sampleEnvelope({lsps, energyDb, isVoiced}, model);
     synthesizer.synthesizeSubframe(model, samples, offset);
   }
 

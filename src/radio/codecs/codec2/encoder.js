@@ -24,7 +24,16 @@ function isFricative({windowedSamples}) {
   return correlate(windowedSamples, 0, 1, windowedSamples.length - 1) < 0;
 }
 
+/** Anything below the lowest energy level is played at that level; voiced, it would whistle. */
+function isSilent({windowedSamples}) {
+  const energy = correlate(windowedSamples, 0, 0, windowedSamples.length);
+  return 10 * Math.log10(energy) < ENERGY_LEVELS_DB[0];
+}
+
 function detectVoicing(analysis) {
+  if (isSilent(analysis)) {
+    return false;
+  }
   const harmonicity = measureHarmonicity(analysis, 0, VOICING_BAND_END_HZ);
   const threshold = isFricative(analysis)
     ? FRICATIVE_VOICING_THRESHOLD

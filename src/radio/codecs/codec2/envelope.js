@@ -19,7 +19,7 @@ const MIN_FILTER_POWER = 1e-6;
 const POSTFILTER_EXPANSION = 0.5;
 const POSTFILTER_EXPONENT = 0.1;
 // Makes up for the power that bandwidth expansion removes from the resonances.
-const POWER_GAIN = 1.4;
+const VOICED_POWER_GAIN = 1.4;
 // An all-pole envelope overestimates the first harmonic of a low voice.
 const LOW_CUT_HZ = 150;
 const LOW_CUT_EXPONENT = 2;
@@ -52,8 +52,8 @@ function applyLowCut({fundamentalRadians, magnitudes}) {
 }
 
 /** Sets `model.magnitudes` from the LPC envelope given by `lsps` and `energyDb`. */
-export function sampleEnvelope({lsps, energyDb}, model) {
-  const energy = POWER_GAIN * 10 ** (energyDb / 10);
+export function sampleEnvelope({lsps, energyDb, isVoiced}, model) {
+  const energy = (isVoiced ? VOICED_POWER_GAIN : 1) * 10 ** (energyDb / 10);
   const binCount = power.length;
   convertLspsToLpc(lsps, coefficients);
   computePowerSpectrum(coefficients, power);

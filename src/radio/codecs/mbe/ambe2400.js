@@ -1,6 +1,6 @@
 // AMBE at 2400 bit/s, the vocoder of D-Star. It has no public standard; see
 // docs/third-party-notices.md for the sources of these figures.
-import {gatherBits} from '../../fec/bits';
+import {gatherBits, scatterBits} from '../../fec/bits';
 import {
   GOLAY_24,
   addScrambling,
@@ -25,8 +25,8 @@ import * as tables from './tables/ambe2400';
 import {
   CALL_PROGRESS_TONES_HZ,
   DTMF_KEYPAD,
+  createToneQuantizer,
   listKeypadTones,
-  resolveTone,
 } from './tones';
 
 const DATA_LENGTH = 6;
@@ -71,18 +71,33 @@ const TONE_GROUP_BITS = [6, 7, 8];
 const TONE_GROUPS = [4, 0, 1, 2, 3, 7, 6, 5];
 const TONE_NUMBER_BITS = [9, 41, 42, 10, 11];
 const TONE_LEVEL_BITS = [12, 13, 14, 15, 16, 43, 44, 17];
-const TONE_LEVELS_DB = createRange(-86.98, 256, 0.355);
-const DUAL_TONES_HZ = [
-  ...listKeypadTones(DTMF_KEYPAD, '147*2580369#ABCD'),
-  ...CALL_PROGRESS_TONES_HZ,
-];
+
+const {quantizeTone, dequantizeTone} = createToneQuantizer({
+  dualTonesHz: [
+    ...listKeypadTones(DTMF_KEYPAD, '147*2580369#ABCD'),
+    ...CALL_PROGRESS_TONES_HZ,
+  ],
+  levelsDb: createRange(-86.98, 256, 0.355),
+});
+
+function packTone({toneId, levelIndex}) {
+  const data = new Uint8Array(DATA_LENGTH);
+  const group = toneId >> TONE_NUMBER_BITS.length;
+  scatterBits(data, BIT_INDICES_BY_FIELD[PITCH_FIELD], TONE_PITCH_INDEX);
+  scatterBits(data, TONE_GROUP_BITS, TONE_GROUPS.indexOf(group));
+  scatterBits(data, TONE_NUMBER_BITS, toneId);
+  scatterBits(data, TONE_LEVEL_BITS, levelIndex);
+  return data;
+}
 
 function parseTone(data) {
   const group = TONE_GROUPS[gatherBits(data, TONE_GROUP_BITS)];
   const toneId =
     (group << TONE_NUMBER_BITS.length) | gatherBits(data, TONE_NUMBER_BITS);
-  const levelDb = TONE_LEVELS_DB[gatherBits(data, TONE_LEVEL_BITS)];
-  return resolveTone(toneId, levelDb, DUAL_TONES_HZ);
+  return dequantizeTone({
+    toneId,
+    levelIndex: gatherBits(data, TONE_LEVEL_BITS),
+  });
 }
 
 function parseData(data) {
@@ -104,6 +119,8 @@ export const ambeDstar = createMbeCodec({
   ...createAmbeVoicing(VOICING_PATTERNS, VOICING_INDICES),
   packData: indices => writeIndices(indices, BIT_INDICES_BY_FIELD, DATA_LENGTH),
   parseData,
+  quantizeTone,
+  packTone,
   pitches: PITCHES,
   // Radios read 64 to 119 in an unvoiced frame as an early end of voicing.
   unvoicedPitchIndex: 123,

@@ -1,5 +1,5 @@
 // AMBE+2 at 2450 bit/s (TIA-102.BABA-1), the vocoder of DMR and of Fusion's DN mode.
-import {gatherBits, readBits} from '../../fec/bits';
+import {gatherBits, readBits, scatterBits, writeBits} from '../../fec/bits';
 import {
   GOLAY_23,
   GOLAY_24,
@@ -20,8 +20,8 @@ import {
   CALL_PROGRESS_TONES_HZ,
   DTMF_KEYPAD,
   KNOX_KEYPAD,
+  createToneQuantizer,
   listKeypadTones,
-  resolveTone,
 } from './tones';
 
 const DATA_LENGTH = 7;
@@ -49,24 +49,37 @@ const ENCODABLE_VOICING_INDICES = [16, 14, 12, 11, 10, 9, 8, 7, 6, 5, 4, 2, 0];
 
 const TONE_MARKER = 0b111111;
 const TONE_MARKER_WIDTH = 6;
-const TONE_ID_BITS = createRange(12, 8);
+const TONE_ID_WIDTH = 8;
+// The identifier is sent four times.
+const TONE_ID_OFFSETS = [12, 20, 28, 36];
 const TONE_LEVEL_BITS = [6, 7, 8, 9, 10, 11, 44];
-const TONE_LEVELS_DB = createRange(-92.82, 128, 0.711);
 const TONE_KEYS = '0123456789ABCD*#';
-const DUAL_TONES_HZ = [
-  ...listKeypadTones(DTMF_KEYPAD, TONE_KEYS),
-  ...listKeypadTones(KNOX_KEYPAD, TONE_KEYS),
-  ...CALL_PROGRESS_TONES_HZ,
-];
+
+const {quantizeTone, dequantizeTone} = createToneQuantizer({
+  dualTonesHz: [
+    ...listKeypadTones(DTMF_KEYPAD, TONE_KEYS),
+    ...listKeypadTones(KNOX_KEYPAD, TONE_KEYS),
+    ...CALL_PROGRESS_TONES_HZ,
+  ],
+  levelsDb: createRange(-92.82, 128, 0.711),
+});
+
+function packTone({toneId, levelIndex}) {
+  const data = new Uint8Array(DATA_LENGTH);
+  writeBits(data, 0, TONE_MARKER_WIDTH, TONE_MARKER);
+  TONE_ID_OFFSETS.forEach(offset =>
+    writeBits(data, offset, TONE_ID_WIDTH, toneId),
+  );
+  scatterBits(data, TONE_LEVEL_BITS, levelIndex);
+  return data;
+}
 
 function parseData(data) {
   if (readBits(data, 0, TONE_MARKER_WIDTH) === TONE_MARKER) {
-    const levelDb = TONE_LEVELS_DB[gatherBits(data, TONE_LEVEL_BITS)];
-    const tone = resolveTone(
-      gatherBits(data, TONE_ID_BITS),
-      levelDb,
-      DUAL_TONES_HZ,
-    );
+    const tone = dequantizeTone({
+      toneId: readBits(data, TONE_ID_OFFSETS[0], TONE_ID_WIDTH),
+      levelIndex: gatherBits(data, TONE_LEVEL_BITS),
+    });
     return {type: tone ? FrameType.TONE : FrameType.ERASURE, tone};
   }
   const indices = readIndices(data, BIT_INDICES_BY_FIELD);
@@ -92,6 +105,8 @@ function decodePitch([pitchIndex, voicingIndex]) {
 const format = {
   packData: indices => writeIndices(indices, BIT_INDICES_BY_FIELD, DATA_LENGTH),
   parseData,
+  quantizeTone,
+  packTone,
   ...createAmbeSpectrum(tables),
   ...createAmbeVoicing(tables.VOICING_PATTERNS, ENCODABLE_VOICING_INDICES),
   pitches: PITCHES,

@@ -6,6 +6,7 @@ import {createMbeEncoder} from './encoder';
  *
  * - Bits: `packData(indices, frameIndex)`, `parseData(data)` returning
  *   `{type, indices, tone}`, and an optional `channelCode` around them.
+ * - Tones (optional): `quantizeTone(tone)` and `packTone({toneId, levelIndex})`.
  * - Pitch: `pitches` ({fundamentalRadians, harmonicCount} by pitch index),
  *   `unvoicedPitchIndex` and `decodePitch(indices)`.
  * - Voicing: `encodeVoicing(preferences, model)` and `decodeVoicing(index, model)`.

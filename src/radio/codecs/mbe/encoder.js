@@ -6,6 +6,7 @@ import {
 import {findNearestIndex} from '../dsp/math';
 import {measureMagnitudes} from '../dsp/spectrum';
 import {createSpeechAnalyzer} from '../dsp/speechAnalyzer';
+import {detectTone} from './detectTone';
 import {estimateVoicing} from './estimateVoicing';
 import {PITCH_FIELD, VOICING_FIELD} from './frameFields';
 import {createMagnitudeQuantizer} from './magnitudeQuantizer';
@@ -71,15 +72,26 @@ export function createMbeEncoder(format) {
     quantizer.advancePredictor();
   }
 
-  function encodeFrame(samples) {
-    const analysis = analyzer.analyzeFrame(samples);
+  function encodeVoice(analysis) {
     selectPitch(findNearestIndex(periods, analysis.period), analysis.power);
     const isVoiced = quantizeVoicing(analysis);
     if (!isVoiced) {
       selectPitch(format.unvoicedPitchIndex, analysis.power);
     }
     quantizeMagnitudes();
-    const data = format.packData(indices, frameIndex++);
+    return format.packData(indices, frameIndex++);
+  }
+
+  /** Returns null unless the frame is a signalling tone that `format` can carry. */
+  function encodeTone({power}) {
+    const tone = format.packTone ? detectTone(power) : null;
+    const toneFields = tone && format.quantizeTone(tone);
+    return toneFields && format.packTone(toneFields);
+  }
+
+  function encodeFrame(samples) {
+    const analysis = analyzer.analyzeFrame(samples);
+    const data = encodeTone(analysis) ?? encodeVoice(analysis);
     return format.channelCode ? format.channelCode.encode(data) : data;
   }
 

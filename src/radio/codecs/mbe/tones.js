@@ -1,8 +1,11 @@
+import {findNearestIndex} from '../dsp/math';
+
 const SINGLE_TONE_STEP_HZ = 31.25;
 const MIN_SINGLE_TONE_ID = 5;
 const MAX_SINGLE_TONE_ID = 122;
 const FIRST_DUAL_TONE_ID = 128;
-const FULL_SCALE = 32768;
+const MAX_DUAL_TONE_DEVIATION = 0.015;
+const AMPLITUDE_AT_0_DB = Math.SQRT2 * 32768;
 
 const KEYPAD_LAYOUT = '123A456B789C*0#D';
 
@@ -21,6 +24,9 @@ export const CALL_PROGRESS_TONES_HZ = [
   [350, 490],
 ];
 
+const isSingleToneId = toneId =>
+  toneId >= MIN_SINGLE_TONE_ID && toneId <= MAX_SINGLE_TONE_ID;
+
 /** Returns the frequency pair of each character of `keys`. */
 export function listKeypadTones({rowsHz, columnsHz}, keys) {
   return [...keys].map(key => {
@@ -33,15 +39,37 @@ export function listKeypadTones({rowsHz, columnsHz}, keys) {
 }
 
 /**
- * Returns `{frequenciesHz, amplitude}`, or null for an unassigned `toneId`.
- * `levelDb` is the RMS level of each component relative to full scale.
+ * Converts between a tone, `{frequenciesHz, amplitude}`, and the fields of a tone
+ * frame. Both directions return null if the other has no such tone. `levelsDb`
+ * are the RMS levels of each component relative to full scale.
  */
-export function resolveTone(toneId, levelDb, dualTonesHz) {
-  const isSingleTone =
-    toneId >= MIN_SINGLE_TONE_ID && toneId <= MAX_SINGLE_TONE_ID;
-  const frequenciesHz = isSingleTone
-    ? [toneId * SINGLE_TONE_STEP_HZ]
-    : dualTonesHz[toneId - FIRST_DUAL_TONE_ID];
-  const amplitude = Math.SQRT2 * FULL_SCALE * 10 ** (levelDb / 20);
-  return frequenciesHz ? {frequenciesHz, amplitude} : null;
+export function createToneQuantizer({dualTonesHz, levelsDb}) {
+  function findToneId(frequenciesHz) {
+    if (frequenciesHz.length === 1) {
+      const toneId = Math.round(frequenciesHz[0] / SINGLE_TONE_STEP_HZ);
+      return isSingleToneId(toneId) ? toneId : null;
+    }
+    const isNear = (nominalHz, index) =>
+      Math.abs(frequenciesHz[index] / nominalHz - 1) <= MAX_DUAL_TONE_DEVIATION;
+    const pairIndex = dualTonesHz.findIndex(pair => pair.every(isNear));
+    return pairIndex >= 0 ? FIRST_DUAL_TONE_ID + pairIndex : null;
+  }
+
+  return {
+    quantizeTone({frequenciesHz, amplitude}) {
+      const toneId = findToneId(frequenciesHz);
+      const levelDb = 20 * Math.log10(amplitude / AMPLITUDE_AT_0_DB);
+      return toneId === null
+        ? null
+        : {toneId, levelIndex: findNearestIndex(levelsDb, levelDb)};
+    },
+
+    dequantizeTone({toneId, levelIndex}) {
+      const frequenciesHz = isSingleToneId(toneId)
+        ? [toneId * SINGLE_TONE_STEP_HZ]
+        : dualTonesHz[toneId - FIRST_DUAL_TONE_ID];
+      const amplitude = AMPLITUDE_AT_0_DB * 10 ** (levelsDb[levelIndex] / 20);
+      return frequenciesHz ? {frequenciesHz, amplitude} : null;
+    },
+  };
 }
