@@ -11,7 +11,7 @@ export function formatArguments(options) {
 export function getHeadlessArguments(options) {
   return [
     '--require',
-    'esbuild-register',
+    'tsx/cjs',
     'dev/commands/headless.js',
     ...formatArguments(options),
   ];

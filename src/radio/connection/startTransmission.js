@@ -3,7 +3,7 @@ import {Tone, getToneDurationMs} from '../audio/tones';
 import {TIMEOUT_WARNING_SEC, UnkeyReason} from '../constants';
 
 const DEFAULT_TIMEOUT_SEC = 180;
-/** Speech from before the release is still in the device and the encoder. */
+/** Speech from before the release is still in the capture device. */
 const RELEASE_TAIL_MS = 60;
 /** After a stall, at most this much audio is sent in one burst. */
 const MAX_BURST_MS = 500;
@@ -65,13 +65,15 @@ export function startTransmission({
     inputSampleRate,
     samplesPerFrame: encoder.samplesPerFrame,
     getGainDb: () => getSettings().microphoneGainDb,
-    onFrame(samples) {
-      if (!hasEnded) {
-        encoder.encode(samples);
-        onAudio(samples);
-      }
-    },
+    onFrame: encodeFrame,
   });
+
+  function encodeFrame(samples) {
+    if (!hasEnded) {
+      encoder.encode(samples);
+      onAudio(samples);
+    }
+  }
 
   function playSuppressedTone(tone) {
     pipeline.suppressTone(getToneDurationMs(tone));
@@ -108,6 +110,8 @@ export function startTransmission({
 
   function endAfterTail() {
     pipeline.flush();
+    // A vocoder holds back one frame, which this silence pushes out.
+    encodeFrame(new Int16Array(encoder.samplesPerFrame));
     end(UnkeyReason.RELEASED);
   }
 

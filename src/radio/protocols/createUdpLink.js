@@ -43,10 +43,11 @@ export function createUdpLink({
     }
   }
 
+  /** An open socket fails when the server cannot be reached from here. */
   function handleSocketError({message}) {
     if (!isClosed) {
       const reportFailure = pendingRequest?.reject ?? onFailure;
-      reportFailure(createError(ErrorCode.SOCKET_FAILED, message));
+      reportFailure(createError(ErrorCode.NO_ANSWER, message));
     }
   }
 

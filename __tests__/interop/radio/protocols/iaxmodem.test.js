@@ -64,6 +64,15 @@ const sendModemCommand = command =>
     flag: constants.O_WRONLY | constants.O_NOCTTY,
   });
 
+/** Repeats `command`, because the modem discards input while it starts. */
+async function configureModem(command) {
+  terminalText = '';
+  const timer = setInterval(sendModemCommand, 300, command);
+  await waitUntil(() => terminalText.includes('OK')).finally(() =>
+    clearInterval(timer),
+  );
+}
+
 function startClient() {
   writeWavFile(files.getPath('in.wav'), createTone(1000, 500));
   return startProgram('nsenter', [
@@ -84,8 +93,8 @@ function startClient() {
 
 beforeAll(async () => {
   await startModem();
-  sendModemCommand('AT+FCLASS=1;+VCID=1');
-  await waitUntil(() => terminalText.includes('OK'));
+  await configureModem('AT+FCLASS=1');
+  await configureModem('AT+VCID=1');
   client = await startClient();
   await waitUntil(() => terminalText.includes('NAME'));
   sendModemCommand('ATA');
