@@ -1,4 +1,10 @@
-import {writeFileSync} from 'node:fs';
+import {
+  closeSync,
+  constants,
+  openSync,
+  writeFileSync,
+  writeSync,
+} from 'node:fs';
 import {nodeDns, nodeSockets} from '../../../../desktop/host/nodeSockets';
 import {startEchoLinkDirectory} from '../../../../dev/reflectors/echolink/startEchoLinkDirectory';
 import {nodeTransport} from '../../../../dev/reflectors/nodeTransport';
@@ -27,6 +33,7 @@ const DIRECTORY_ADDRESS = '127.0.0.4';
 const RECEIVER_AUDIO = {address: SVXLINK_ADDRESS, port: 10002};
 const TRANSMITTER_AUDIO = {address: CLIENT_ADDRESS, port: 10003};
 const CARD_SAMPLE_RATE = 16000;
+const SQUELCH_OPEN_COMMAND = 'O';
 
 const formatConfig = squelchPath => `
 [GLOBAL]
@@ -162,12 +169,17 @@ test('we hear what SvxLink receives', async () => {
   const measureHeardMs = () =>
     measureToneMs(concatSamples(radio.events.RECEIVED_AUDIO), 600);
 
-  writeFileSync(files.getPath('squelch'), 'O');
-  const stopTone = startFrameClock(20, () =>
-    audioSocket.send(block, RECEIVER_AUDIO),
+  // SvxLink can miss a single command, so it is repeated.
+  const squelch = openSync(
+    files.getPath('squelch'),
+    constants.O_WRONLY | constants.O_NOCTTY,
   );
+  const stopTone = startFrameClock(20, () => {
+    writeSync(squelch, SQUELCH_OPEN_COMMAND);
+    audioSocket.send(block, RECEIVER_AUDIO);
+  });
   await waitUntil(() => measureHeardMs() >= 1000).finally(stopTone);
-  writeFileSync(files.getPath('squelch'), 'Z');
+  closeSync(squelch);
 
   expect(radio.connection.talker.getValue()).toMatchObject({
     callsign: 'N0TEST-R',
