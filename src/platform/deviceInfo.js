@@ -1,0 +1,15 @@
+import {
+  getModel,
+  getSystemName,
+  getSystemVersion,
+  getVersion,
+} from 'react-native-device-info';
+
+export const deviceInfo = {
+  getDetails: async () => ({
+    appVersion: getVersion(),
+    systemName: getSystemName(),
+    systemVersion: getSystemVersion(),
+    model: getModel(),
+  }),
+};
