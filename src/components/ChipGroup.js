@@ -1,14 +1,25 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {spacing} from '../theme/spacing';
+import {useRef} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {sizes, spacing} from '../theme/spacing';
 import Chip from './Chip';
 
-/** A single choice among `options`, each `{value, label}`. */
+/** A single choice among `options`, each `{value, label}`. Chips wrap unless `isScrollable` on a narrow window. */
 const ChipGroup = ({label, options, value, onChange, isScrollable = false}) => {
+  const scrollViewRef = useRef(null);
+  const {width: windowWidth} = useWindowDimensions();
+  const isOneLine = isScrollable && windowWidth < sizes.readableWidth;
+
+  const scrollToChip = ({x, width}) =>
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, x + width + spacing.xl - windowWidth),
+      animated: false,
+    });
+
   const chips = (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.chips, isScrollable ? styles.padded : styles.wrapped]}>
+      style={[styles.chips, isOneLine ? styles.padded : styles.wrapped]}>
       {options.map(option => (
         <Chip
           key={option.value}
@@ -16,17 +27,21 @@ const ChipGroup = ({label, options, value, onChange, isScrollable = false}) => {
           aria-checked={option.value === value}
           label={option.label}
           isSelected={option.value === value}
+          onLayout={({nativeEvent}) =>
+            option.value === value && scrollToChip(nativeEvent.layout)
+          }
           onPress={() => onChange(option.value)}
         />
       ))}
     </View>
   );
 
-  if (!isScrollable) {
+  if (!isOneLine) {
     return chips;
   }
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

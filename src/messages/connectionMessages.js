@@ -82,7 +82,7 @@ function listErrorDescriptions(target, {host, reason}) {
     ],
     CALLER_REFUSED: [
       'Call refused',
-      `The ${targetNoun} didn’t take your call.${quotedReason} Ask its owner for access.`,
+      `The ${targetNoun} didn’t take your call.${quotedReason} Check its number, or ask its owner for access.`,
     ],
     CODEC_UNSUPPORTED: [
       'Audio format not offered',

@@ -6,10 +6,13 @@ import {createSessionManager} from './session/createSessionManager';
 import {openSession} from './session/openSession';
 
 /**
- * Builds the app's services on `platform`. `networkConfig` and `networkHosts`
- * replace the real networks' addresses.
+ * Builds the app's services on `platform`. `sessionOptions` reach each user's
+ * services: `networkConfig` and `networkHosts` replace the networks' addresses.
  */
-export function createServices(platform, {networkConfig, networkHosts} = {}) {
+export function createServices(
+  platform,
+  {createAccount = createAccountService, ...sessionOptions} = {},
+) {
   const diagnosticLog = createDiagnosticLog();
 
   function reportError(error) {
@@ -21,7 +24,7 @@ export function createServices(platform, {networkConfig, networkHosts} = {}) {
     return {isConfigured: false, reportError};
   }
 
-  const account = createAccountService({platform, diagnosticLog});
+  const account = createAccount({platform, diagnosticLog});
   const announcer = createAnnouncer(platform.announcements);
   const permissions = createPermissionService(platform);
   const session = createSessionManager({
@@ -36,8 +39,7 @@ export function createServices(platform, {networkConfig, networkHosts} = {}) {
         permissions,
         diagnosticLog,
         reportError,
-        networkConfig,
-        networkHosts,
+        ...sessionOptions,
       }),
   });
   account.start();

@@ -16,16 +16,16 @@ const createStyles = colors =>
   StyleSheet.create({
     item: {
       borderWidth: 1,
-      borderTopWidth: 0,
+      borderBottomWidth: 0,
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
     first: {
-      borderTopWidth: 1,
       borderTopLeftRadius: radii.card,
       borderTopRightRadius: radii.card,
     },
     last: {
+      borderBottomWidth: 1,
       borderBottomLeftRadius: radii.card,
       borderBottomRightRadius: radii.card,
     },

@@ -10,11 +10,13 @@ const HINT_HEIGHT = 44;
 
 const PttPanel = () => {
   const ptt = usePtt();
-  const [ringSize, setRingSize] = useState(MIN_RING_SIZE);
+  const [panelHeight, setPanelHeight] = useState(0);
+  const ringSize = Math.max(
+    MIN_RING_SIZE,
+    Math.min(MAX_RING_SIZE, panelHeight - HINT_HEIGHT),
+  );
   const handleLayout = ({nativeEvent}) =>
-    setRingSize(
-      Math.min(MAX_RING_SIZE, nativeEvent.layout.height - HINT_HEIGHT),
-    );
+    setPanelHeight(nativeEvent.layout.height);
 
   return (
     <View style={styles.panel} onLayout={handleLayout}>

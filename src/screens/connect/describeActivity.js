@@ -28,7 +28,7 @@ function describeQuiet(target, lastEntry) {
     return {
       ...quietState,
       headline: getStationLabel(lastEntry),
-      detail: joinParts('Last heard', describeStation(lastEntry)),
+      detail: joinParts('Last heard', lastEntry.name, lastEntry.country),
       entry: lastEntry,
     };
   }

@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import DetailList from '../../components/list/DetailList';
 import ListGroup from '../../components/list/ListGroup';
 import NetRow from '../../components/nets/NetRow';
 import FavoriteButton from '../../components/connection/FavoriteButton';
@@ -68,10 +69,11 @@ const TargetDetailsScreen = ({route}) => {
   const isActive =
     activeTarget !== null &&
     getTargetKey(activeTarget) === getTargetKey(target);
+  const {label, targetNoun} = getNetwork(row.network);
   const note = getTargetNote(target);
 
   return (
-    <Screen title={capitalizeText(getNetwork(row.network).targetNoun)}>
+    <Screen title={capitalizeText(targetNoun)}>
       <ScrollContent>
         <Card>
           <Row>
@@ -99,6 +101,14 @@ const TargetDetailsScreen = ({route}) => {
         <NetworkOptions networkId={row.network} />
         {isActive && <StationInfo />}
         <NetsAtTarget row={row} />
+        <SectionHeader title="Details" />
+        <DetailList
+          details={{
+            Network: label,
+            Server: target.server,
+            'Your setup': gate?.status ?? 'Ready',
+          }}
+        />
       </ScrollContent>
       <Toolbar>
         <Button

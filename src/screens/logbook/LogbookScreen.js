@@ -5,11 +5,13 @@ import Column from '../../components/Column';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import LoadingList from '../../components/list/LoadingList';
+import LoadFailure from '../../components/LoadFailure';
 import NoResults from '../../components/NoResults';
 import SearchField from '../../components/SearchField';
 import SyncBanner from '../../components/SyncBanner';
 import Toolbar from '../../components/Toolbar';
 import {useServices} from '../../context/ServicesContext';
+import {useErrorToast} from '../../hooks/useErrorToast';
 import {useObservable} from '../../hooks/useObservable';
 import {useStyles} from '../../hooks/useStyles';
 import {Route} from '../../navigation/constants';
@@ -23,6 +25,7 @@ const LogbookScreen = ({navigation}) => {
   const styles = useStyles(createStyles);
   const {logbook} = useServices();
   const totals = useObservable(logbook.state);
+  const showError = useErrorToast();
   const [query, setQuery] = useState('');
   // Null outside selection mode.
   const [selectedIds, setSelectedIds] = useState(null);
@@ -45,6 +48,15 @@ const LogbookScreen = ({navigation}) => {
   };
 
   const renderContent = () => {
+    if (totals.errorCode) {
+      return (
+        <LoadFailure
+          title="Couldn’t open your logbook"
+          errorCode={totals.errorCode}
+          onRetry={() => logbook.load().catch(showError)}
+        />
+      );
+    }
     if (!totals.isLoaded) {
       return <LoadingList label="Loading your logbook" />;
     }

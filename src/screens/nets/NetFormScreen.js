@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import moment from 'moment';
 import {useController} from 'react-hook-form';
 import Chip from '../../components/Chip';
@@ -10,10 +10,11 @@ import FormScreen from '../../components/form/FormScreen';
 import TargetFields from '../../components/form/TargetFields';
 import {targetSchema} from '../../components/form/targetSchema';
 import TextField from '../../components/form/TextField';
-import Row from '../../components/Row';
+
 import {useServices} from '../../context/ServicesContext';
 import {useAppForm} from '../../hooks/useAppForm';
 import {NETWORKS} from '../../radio/networks';
+import {spacing} from '../../theme/spacing';
 import {pickTextValues} from '../../utils/pickTextValues';
 import {netSchema} from '../../utils/schemas';
 
@@ -32,7 +33,7 @@ const WeekdaysField = ({control}) => {
 
   return (
     <Field label="Days" errorMessage={fieldState.error?.message}>
-      <Row style={styles.weekdays}>
+      <View style={styles.weekdays}>
         {moment.weekdaysShort().map((label, weekday) => (
           <Chip
             key={label}
@@ -44,7 +45,7 @@ const WeekdaysField = ({control}) => {
             onPress={() => toggleWeekday(weekday)}
           />
         ))}
-      </Row>
+      </View>
     </Field>
   );
 };
@@ -135,7 +136,7 @@ const NetFormScreen = ({route}) => {
 };
 
 const styles = StyleSheet.create({
-  weekdays: {flexWrap: 'wrap', rowGap: 0},
+  weekdays: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
 });
 
 export default NetFormScreen;

@@ -13,23 +13,25 @@ import {useServices} from '../../context/ServicesContext';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useSettings} from '../../hooks/useSettings';
 import {CODEC_LABELS} from '../../messages/audioMessages';
+import {
+  CodecSetting,
+  DEFAULT_AMBE_PORT,
+} from '../../radio/codecs/ambe3000/constants';
 import {ambeServerSchema} from '../../utils/schemas';
-
-const DEFAULT_AMBE_PORT = 2460;
 
 const CODEC_OPTIONS = [
   {
-    value: 'BUILTIN',
+    value: CodecSetting.BUILTIN,
     icon: 'cellphone-sound',
     description: 'Needs no extra hardware',
   },
   {
-    value: 'AMBE_USB',
+    value: CodecSetting.AMBE_USB,
     icon: 'usb-flash-drive-outline',
     description: 'ThumbDV, DVstick 30 or similar',
   },
   {
-    value: 'AMBE_SERVER',
+    value: CodecSetting.AMBE_SERVER,
     icon: 'server-network',
     description: 'An AMBE chip shared on your network',
   },
@@ -77,7 +79,7 @@ const ServerForm = () => {
       ambePort: String(ambePort ?? DEFAULT_AMBE_PORT),
     },
     onSubmit: async server => {
-      await settings.update({...server, codec: 'AMBE_SERVER'});
+      await settings.update({...server, codec: CodecSetting.AMBE_SERVER});
       form.reset(form.getValues());
       test.mutate();
     },
@@ -112,16 +114,16 @@ const CodecScreen = () => {
   const {radio} = useServices();
   const [{codec, ambeHost}, updateSettings] = useSettings();
   const options = CODEC_OPTIONS.filter(
-    ({value}) => value !== 'AMBE_USB' || radio.supportsAmbeUsb,
+    ({value}) => value !== CodecSetting.AMBE_USB || radio.supportsAmbeUsb,
   );
   const [choice, setChoice] = useState(
-    options.some(({value}) => value === codec) ? codec : 'BUILTIN',
+    options.some(({value}) => value === codec) ? codec : CodecSetting.BUILTIN,
   );
 
   const handleChoice = value => {
     setChoice(value);
     // A server becomes the setting once it has an address.
-    if (value !== 'AMBE_SERVER' || ambeHost) {
+    if (value !== CodecSetting.AMBE_SERVER || ambeHost) {
       updateSettings({codec: value});
     }
   };
@@ -139,8 +141,8 @@ const CodecScreen = () => {
           Used for D-Star, DMR and Fusion, from your next connection. If the
           hardware stops answering, the built-in codec takes over.
         </SecondaryText>
-        {choice === 'AMBE_USB' && <UsbTest />}
-        {choice === 'AMBE_SERVER' && <ServerForm />}
+        {choice === CodecSetting.AMBE_USB && <UsbTest />}
+        {choice === CodecSetting.AMBE_SERVER && <ServerForm />}
       </ScrollContent>
     </Screen>
   );

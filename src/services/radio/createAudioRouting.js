@@ -1,4 +1,3 @@
-import {UnkeyReason} from '../../radio/constants';
 import {selectActiveTarget} from '../../store/connectionSlice';
 import {subscribeToSelector} from '../../store/subscribeToSelector';
 import {combineCleanups} from '../../utils/combineCleanups';
@@ -48,14 +47,6 @@ export function createAudioRouting({
     }
   }
 
-  function handleInterruption(isInterrupted) {
-    if (isInterrupted) {
-      connection.unkey(UnkeyReason.INTERRUPTED);
-    } else {
-      connection.restartAudio();
-    }
-  }
-
   async function saveDevices(deviceIds) {
     await deviceSettings.update(deviceIds);
     await applySavedDevices();
@@ -74,7 +65,6 @@ export function createAudioRouting({
       ),
       routes.subscribe(handleDevicesChange),
       microphones?.subscribe(handleDevicesChange),
-      audioSession.onInterruption(handleInterruption),
     ),
   };
 }

@@ -1,3 +1,4 @@
+import {createAmbeHardware} from '../../radio/codecs/ambe3000/createAmbeHardware';
 import {createConnection} from '../../radio/connection/createConnection';
 import {
   ConnectionEvent,
@@ -24,19 +25,26 @@ export function createRadioService(dependencies) {
     dependencies;
   const engineSettings = createEngineSettings(dependencies);
 
+  let isInterrupted = false;
+
   const getStation = target => ({
     ...account.state.getValue().profile,
     dmrIdSuffix: deviceSettings.values.getValue().dmrIdSuffix,
     credential: target ? dependencies.getCredential(target) : null,
   });
 
+  const getSettings = engineSettings.values.getValue;
+  const ambeHardware = createAmbeHardware({platform, getSettings});
   const connection = createConnection({
     platform,
+    openCodecStage: ambeHardware.openCodecStage,
     networkConfig: dependencies.networkConfig,
     resolveEndpoint: dependencies.resolveEndpoint,
     getStation,
-    getSettings: engineSettings.values.getValue,
-    isMicrophonePermitted: () => permissions.isGranted('microphone'),
+    getSettings,
+    // During a phone call, PTT would put the call on the air.
+    isMicrophonePermitted: () =>
+      permissions.isGranted('microphone') && !isInterrupted,
   });
   const context = {...dependencies, connection};
   const stationSources = [
@@ -55,6 +63,7 @@ export function createRadioService(dependencies) {
     bindAnnouncements(context),
     bindTransmitEffects(context),
     bindRecorder(context),
+    platform.audioSession.onInterruption(handleInterruption),
     platform.foregroundService && bindForegroundService(context),
     platform.desktopWindow?.onFocusLost(() =>
       connection.unkey(UnkeyReason.INTERRUPTED),
@@ -69,6 +78,12 @@ export function createRadioService(dependencies) {
     linkNotice.close,
   );
 
+  function handleInterruption(hasBegun) {
+    isInterrupted = hasBegun;
+    connection.unkey(UnkeyReason.INTERRUPTED);
+    connection.refreshStation();
+  }
+
   return {
     audioRouting,
     replay,
@@ -76,6 +91,8 @@ export function createRadioService(dependencies) {
     audioTest: connection.audioTest,
     level: connection.level,
     stationInfo: connection.stationInfo,
+    supportsAmbeUsb: platform.serialPort !== null,
+    testAmbeDevice: () => ambeHardware.testDevice(),
 
     async connect({network, targetId, name, server}) {
       const target = {network, targetId, name, ...(server && {server})};
@@ -93,6 +110,8 @@ export function createRadioService(dependencies) {
 
     async retryMicrophone() {
       await permissions.recoverPermission('microphone');
+      // Ends an interruption whose end the system did not report.
+      await platform.audioSession.activate();
       connection.refreshStation();
     },
 
