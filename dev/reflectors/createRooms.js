@@ -1,6 +1,5 @@
 import {getNetwork} from '../../src/radio/networks';
 import {FRAME_MS, encodeClip, playFrames} from './playback';
-import {STATIONS} from './stations';
 
 const FIRST_TURN_DELAY_MS = 1500;
 const PAUSE_BETWEEN_TURNS_MS = 6000;
@@ -116,7 +115,10 @@ function createMemberListener(room, member) {
 }
 
 /** The targets of one row of LOCAL_SERVERS, independent of its protocol. */
-export function createRooms({network, echoTargetId, quietTargetId}) {
+export function createRooms(
+  {network, echoTargetId, quietTargetId},
+  scriptedStations,
+) {
   const {codecId} = getNetwork(network);
   const relayRooms = new Map();
 
@@ -125,7 +127,7 @@ export function createRooms({network, echoTargetId, quietTargetId}) {
       return createEchoRoom();
     }
     if (!relayRooms.has(targetId)) {
-      const stations = targetId === quietTargetId ? [] : STATIONS;
+      const stations = targetId === quietTargetId ? [] : scriptedStations;
       relayRooms.set(targetId, createRelayRoom({codecId, stations}));
     }
     return relayRooms.get(targetId);

@@ -14,12 +14,26 @@ export const PORT_OFFSETS = {
   echoLinkDirectory: 6,
   echoLinkProxy: 7,
   http: 8,
+  dplus: 9,
+  dextra: 10,
+  dcs: 11,
 };
 
+const createDstarRow = (prefixes, portOffset) => ({
+  network: 'DSTAR',
+  prefixes,
+  portOffset,
+  credential: null,
+  activeTargetId: `${prefixes[0]}001 C`,
+  echoTargetId: `${prefixes[0]}001 E`,
+  quietTargetId: `${prefixes[0]}001 Q`,
+});
+
 /**
- * One row per network. `echoTargetId` repeats each transmission to its sender
+ * One row per server. `echoTargetId` repeats each transmission to its sender
  * and `quietTargetId` only relays between clients. Scripted stations talk on
  * every other target, such as `activeTargetId`. Any callsign may log in.
+ * A row with `prefixes` serves only the targets that start with one.
  */
 export const LOCAL_SERVERS = [
   {
@@ -54,14 +68,20 @@ export const LOCAL_SERVERS = [
     echoTargetId: '*ECHOTEST*',
     quietTargetId: '*QUIET*',
   },
+  createDstarRow(['REF'], PORT_OFFSETS.dplus),
+  createDstarRow(['XRF'], PORT_OFFSETS.dextra),
+  createDstarRow(['DCS', 'XLX'], PORT_OFFSETS.dcs),
 ];
 
 export const APP_AUTH_PATH = '/v1/appauth/request';
 export const PROXY_FINDER_PATH = '/proxyFind.jsp';
 
-/** Returns the row that serves `target`, or undefined. */
-export function findLocalServer(target) {
-  return LOCAL_SERVERS.find(server => server.network === target.network);
+/** Returns the row that serves a target, or undefined. */
+export function findLocalServer({network, targetId}) {
+  const servers = LOCAL_SERVERS.filter(server => server.network === network);
+  const matchesPrefix = ({prefixes}) =>
+    prefixes?.some(prefix => targetId?.startsWith(prefix));
+  return servers.find(matchesPrefix) ?? servers[0];
 }
 
 export function getLocalEndpoint(target, {host, portBase}) {

@@ -1,5 +1,10 @@
 import {PUBLIC_PROXY_PASSWORD} from '../../src/radio/protocols/echolink/constants';
 import {createRooms} from './createRooms';
+import {startDplusReflector} from './dstar/startDplusReflector';
+import {
+  startDcsReflector,
+  startDextraReflector,
+} from './dstar/startDstarReflectors';
 import {LISTED_STATIONS} from './echolink/listedStations';
 import {startEchoLinkDirectory} from './echolink/startEchoLinkDirectory';
 import {
@@ -19,6 +24,7 @@ import {
 import {startM17Reflector} from './m17/startM17Reflector';
 import {nodeTransport} from './nodeTransport';
 import {startServers} from './startServers';
+import {STATIONS} from './stations';
 
 /** Each takes `{transport, host, port, rooms, credential, appAuth}`. */
 const VOICE_SERVER_STARTERS = {
@@ -26,6 +32,9 @@ const VOICE_SERVER_STARTERS = {
   [PORT_OFFSETS.allStar]: startAllStarNode,
   [PORT_OFFSETS.iaxDirect]: startIaxDirectNode,
   [PORT_OFFSETS.echoLink]: startEchoLinkStations,
+  [PORT_OFFSETS.dplus]: startDplusReflector,
+  [PORT_OFFSETS.dextra]: startDextraReflector,
+  [PORT_OFFSETS.dcs]: startDcsReflector,
 };
 
 function createHttpHandler(routes) {
@@ -43,6 +52,7 @@ export function startLocalReflectors({
   host = '127.0.0.1',
   portBase,
   transport = nodeTransport,
+  scriptedStations = STATIONS,
 }) {
   const getAddress = offset => ({transport, host, port: portBase + offset});
   const appAuth = createAppAuthService(LOCAL_PASSWORD);
@@ -53,7 +63,7 @@ export function startLocalReflectors({
       server => () =>
         VOICE_SERVER_STARTERS[server.portOffset]({
           ...getAddress(server.portOffset),
-          rooms: createRooms(server),
+          rooms: createRooms(server, scriptedStations),
           credential: server.credential,
           appAuth,
         }),

@@ -4,7 +4,11 @@ import {SAMPLES_PER_MS} from '../../../src/radio/constants';
 import {PROTOCOLS} from '../../../src/radio/protocols';
 import {computeStoi, estimateDelay} from '../stoi';
 import {concatSamples} from './signals';
-import {createRandom, isFromServer, startSimulation} from './startSimulation';
+import {
+  createRandom,
+  isFromServer,
+  startQuietSimulation,
+} from './startSimulation';
 
 const MAX_DELAY_MS = 400;
 const MAX_DELAY_SAMPLES = MAX_DELAY_MS * SAMPLES_PER_MS;
@@ -34,7 +38,7 @@ export async function measureSpeechPath({
   jitterMs = 0,
   seed = 17,
 }) {
-  const simulation = await startSimulation();
+  const simulation = await startQuietSimulation();
   const createClient = jest.spyOn(PROTOCOLS[target.network], 'createClient');
   const sender = await simulation.connectRadio(target, {
     settings: {txTimeoutSec: 600},

@@ -27,11 +27,12 @@ export function createRandom(seed) {
 }
 
 /** Runs every local server on an in-memory network, for use with fake timers. */
-export async function startSimulation() {
+export async function startSimulation({scriptedStations} = {}) {
   const network = createFakeNetwork();
   const servers = await startLocalReflectors({
     ...SIMULATION_ADDRESS,
     transport: network.transport,
+    scriptedStations,
   });
 
   const createRadio = options =>
@@ -59,6 +60,11 @@ export async function startSimulation() {
   }
 
   return {network, createRadio, connectRadio, close: servers.close};
+}
+
+/** Without scripted stations, which a DPlus client would receive on any module. */
+export function startQuietSimulation() {
+  return startSimulation({scriptedStations: []});
 }
 
 /** Completes a target of a network that has no directory. */

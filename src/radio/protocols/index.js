@@ -1,3 +1,4 @@
+import {createDstarClient} from './dstar/createDstarClient';
 import {createEchoLinkClient} from './echolink/createEchoLinkClient';
 import {createAllStarClient, createIaxDirectClient} from './iax2/clients';
 import {createM17Client} from './m17/createM17Client';
@@ -9,6 +10,7 @@ import {createM17Client} from './m17/createM17Client';
  */
 export const PROTOCOLS = {
   ASL: {createClient: createAllStarClient},
+  DSTAR: {createClient: createDstarClient},
   ECHOLINK: {createClient: createEchoLinkClient, hasOwnDirectory: true},
   IAX: {createClient: createIaxDirectClient},
   M17: {createClient: createM17Client},

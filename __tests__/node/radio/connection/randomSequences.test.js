@@ -13,7 +13,7 @@ import {
 } from '../../../helpers/radio/fakeTime';
 import {
   addServer,
-  startSimulation,
+  startQuietSimulation,
 } from '../../../helpers/radio/startSimulation';
 
 installFakeTimers();
@@ -65,7 +65,7 @@ function observeProtocols(onVoiceFrame) {
 
 /** Runs `actions`, winds down, and returns everything that should be zero. */
 async function runActions(actions) {
-  const simulation = await startSimulation();
+  const simulation = await startQuietSimulation();
   let transmitAllowedUntil = -Infinity;
   let unrequestedFrameCount = 0;
   const radio = simulation.createRadio({

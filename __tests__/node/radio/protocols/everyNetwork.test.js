@@ -11,6 +11,7 @@ import {
 import {concatSamples} from '../../../helpers/radio/signals';
 import {
   isFromServer,
+  startQuietSimulation,
   startSimulation,
 } from '../../../helpers/radio/startSimulation';
 import {computeStoi} from '../../../helpers/stoi';
@@ -108,7 +109,7 @@ describe.each(LOCAL_SERVERS)('$network $activeTargetId', server => {
   });
 
   test('stays connected and silent for an idle hour', async () => {
-    const {connectRadio} = await startSimulation();
+    const {connectRadio} = await startQuietSimulation();
     const withoutMicrophone = {isMicrophonePermitted: () => false};
     const idleRadio = await connectRadio(quietTarget, withoutMicrophone);
     const monitor = await connectRadio(quietTarget, {
@@ -124,7 +125,7 @@ describe.each(LOCAL_SERVERS)('$network $activeTargetId', server => {
   });
 
   test('reconnects after an outage', async () => {
-    const simulation = await startSimulation();
+    const simulation = await startQuietSimulation();
     const {connection, getStatus} = await simulation.connectRadio(quietTarget);
 
     simulation.network.setRouter(() => []);
