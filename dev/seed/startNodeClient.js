@@ -25,13 +25,13 @@ export async function startNodeClient({
   ports,
   host = LOOPBACK_HOST,
   device = createFakeDataPlatform(),
-  authPersistence = inMemoryPersistence,
+  keyDerivation = nodeKeyDerivation,
 }) {
   const firebase = connectEmulators(
-    createFirebaseClients(FIREBASE_CONFIG, authPersistence, randomUUID()),
+    createFirebaseClients(FIREBASE_CONFIG, inMemoryPersistence, randomUUID()),
     {host, ports},
   );
-  const platform = {...device, firebase, keyDerivation: nodeKeyDerivation};
+  const platform = {...device, firebase, keyDerivation};
   const diagnosticLog = createDiagnosticLog();
   const account = createAccountService({platform, diagnosticLog});
   let userServices = null;

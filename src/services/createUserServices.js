@@ -162,7 +162,7 @@ export function createUserServices({
   diagnosticLog,
   networkHosts = NETWORK_HOSTS,
   remote = createFirestoreRemote({
-    firestore: platform.firebase.firestore,
+    firebase: platform.firebase,
     userId,
   }),
   callFunction = createFunctionCaller(platform),

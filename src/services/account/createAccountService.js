@@ -9,7 +9,6 @@ import {
   signOut,
   updatePassword,
 } from 'firebase/auth';
-import {doc, getDocFromServer} from 'firebase/firestore';
 import {CodedError} from '../../utils/CodedError';
 import {registerSecret} from '../../utils/redactSecrets';
 import {
@@ -33,12 +32,12 @@ import {createSession} from './createSession';
 
 /** Sign-in, the profile, the password and account deletion. */
 export function createAccountService({platform, diagnosticLog}) {
-  const {auth, firestore} = platform.firebase;
+  const {auth} = platform.firebase;
   const callFunction = createFunctionCaller(platform);
   const session = createSession({
     platform,
     diagnosticLog,
-    onProfileMissing: eraseIfDeleted,
+    onAccountDeleted: handleDeletionElsewhere,
   });
   const keyringsByUserId = new Map();
   const sessionEndListeners = new Set();
@@ -72,29 +71,20 @@ export function createAccountService({platform, diagnosticLog}) {
     }
   }
 
-  async function isAccountDeleted(userId) {
-    return (
-      await getDocFromServer(doc(firestore, 'deletedAccounts', userId))
-    ).exists();
-  }
-
   async function eraseLocalData(userId) {
     await endSession();
     await getKeyring(userId).erase();
     await eraseUserStorage(platform, userId);
   }
 
-  /** Handles a deletion made on another device. */
-  async function eraseIfDeleted(userId) {
-    if ((await isAccountDeleted(userId)) && auth.currentUser?.uid === userId) {
-      await eraseLocalData(userId);
-      await signOut(auth);
-    }
+  async function handleDeletionElsewhere(userId) {
+    await eraseLocalData(userId);
+    await signOut(auth);
   }
 
   async function beginSession(firebaseUser, password) {
     const userId = firebaseUser.uid;
-    if (await isAccountDeleted(userId)) {
+    if (await session.isAccountDeleted(userId)) {
       // An earlier deletion was interrupted after the server data was removed.
       await callFunction('deleteAccount');
       await finishDeletion(password);
@@ -104,10 +94,7 @@ export function createAccountService({platform, diagnosticLog}) {
       );
     }
     await getKeyring(userId).unlock(password);
-    const snapshot = await getDocFromServer(
-      session.getProfileReference(userId),
-    );
-    await session.begin(firebaseUser, snapshot.data());
+    await session.begin(firebaseUser, await session.fetchProfile(userId));
   }
 
   /** Either the session begins with its data key and profile, or the user stays signed out. */
@@ -236,7 +223,7 @@ export function createAccountService({platform, diagnosticLog}) {
     deleteAccount: withCodedErrors(async input => {
       const {password} = parseInput(passwordConfirmationSchema, input);
       const user = await reauthenticate(password);
-      // Otherwise the profile's removal would look like a deletion made elsewhere.
+      // Otherwise this would look like a deletion made elsewhere.
       session.stopListening();
       try {
         await callFunction('deleteAccount');

@@ -1,4 +1,4 @@
-import {doc} from 'firebase/firestore';
+import {doc, getDocFromServer} from 'firebase/firestore';
 import {createObservable} from '../../utils/createObservable';
 import {AccountStatus} from '../constants';
 import {createStoredValue} from '../createStoredValue';
@@ -16,16 +16,18 @@ const SIGNED_OUT_STATE = {...LOADING_STATE, status: AccountStatus.SIGNED_OUT};
  * The signed-in user and their profile, kept current by a listener and cached
  * so that the app opens without waiting for the network.
  */
-export function createSession({platform, diagnosticLog, onProfileMissing}) {
+export function createSession({platform, diagnosticLog, onAccountDeleted}) {
   const state = createObservable(LOADING_STATE);
   const cache = createStoredValue(platform.keyValueStorage, 'session');
-  let stopProfileListener = null;
+  const stopFunctions = [];
 
   const logFailure = error =>
     diagnosticLog.record('account', 'Session update failed', error);
   const isCurrentUser = userId => state.getValue().user?.id === userId;
   const getProfileReference = userId =>
     doc(platform.firebase.firestore, 'users', userId);
+  const getDeletionReference = userId =>
+    doc(platform.firebase.firestore, 'deletedAccounts', userId);
 
   function publishState({user, profile}) {
     const status = profile ? AccountStatus.READY : AccountStatus.NEEDS_PROFILE;
@@ -58,28 +60,26 @@ export function createSession({platform, diagnosticLog, onProfileMissing}) {
     }
   }
 
-  function listenToProfile(userId) {
+  function listenToDocument(reference, onData) {
     return listenWithRetry(
-      (onValue, onError) =>
-        onServerSnapshot(getProfileReference(userId), onValue, onError),
+      (onValue, onError) => onServerSnapshot(reference, onValue, onError),
       {
-        onValue: snapshot =>
-          snapshot.exists()
-            ? setProfile(userId, snapshot.data())
-            : onProfileMissing(userId).catch(logFailure),
+        onValue: snapshot => snapshot.exists() && onData(snapshot.data()),
         onError: logFailure,
       },
     );
   }
 
   function stopListening() {
-    stopProfileListener?.();
-    stopProfileListener = null;
+    stopFunctions.splice(0).forEach(stopListener => stopListener());
   }
 
   return {
     state,
-    getProfileReference,
+    fetchProfile: async userId =>
+      (await getDocFromServer(getProfileReference(userId))).data(),
+    isAccountDeleted: async userId =>
+      (await getDocFromServer(getDeletionReference(userId))).exists(),
     setProfile,
     stopListening,
 
@@ -96,7 +96,14 @@ export function createSession({platform, diagnosticLog, onProfileMissing}) {
         publishState({user: {id: uid, email, isMaintainer: false}, profile});
       }
       stopListening();
-      stopProfileListener = listenToProfile(uid);
+      stopFunctions.push(
+        listenToDocument(getProfileReference(uid), data =>
+          setProfile(uid, data),
+        ),
+        listenToDocument(getDeletionReference(uid), () =>
+          onAccountDeleted(uid).catch(logFailure),
+        ),
+      );
       return refreshRole(firebaseUser).catch(logFailure);
     },
 

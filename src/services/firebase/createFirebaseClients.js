@@ -1,6 +1,7 @@
 import {initializeApp} from 'firebase/app';
 import {initializeAuth} from 'firebase/auth';
-import {initializeFirestore} from 'firebase/firestore';
+import {getFirestore} from 'firebase/firestore';
+import {getFirestore as getFirestoreLite} from 'firebase/firestore/lite';
 import {getFunctions} from 'firebase/functions';
 
 /**
@@ -15,7 +16,8 @@ export function createFirebaseClients(config, authPersistence, appName) {
   return {
     app,
     auth: initializeAuth(app, {persistence: authPersistence}),
-    firestore: initializeFirestore(app, {ignoreUndefinedProperties: true}),
+    firestore: getFirestore(app),
+    firestoreLite: getFirestoreLite(app),
     functions: getFunctions(app),
   };
 }

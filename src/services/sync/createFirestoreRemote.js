@@ -2,8 +2,8 @@ import {
   collection,
   doc,
   documentId,
-  getDocFromServer,
-  getDocsFromServer,
+  getDoc,
+  getDocs,
   limit,
   orderBy,
   query,
@@ -12,11 +12,14 @@ import {
   startAfter,
   Timestamp,
   writeBatch,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
+import {CodedError} from '../../utils/CodedError';
+import {ErrorCode} from '../constants';
 import {withCodedErrors} from '../firebase/convertFirebaseError';
-import {onServerSnapshot} from '../firebase/onServerSnapshot';
+import {watchLatestDocument} from './watchLatestDocument';
 
 const FORMAT_VERSION = 1;
+const REQUEST_TIMEOUT_MS = 60_000;
 const MICROS_PER_SECOND = 1_000_000;
 const NANOS_PER_MICRO = 1000;
 
@@ -43,24 +46,52 @@ function getRecord(snapshot) {
   return {id: snapshot.id, ...fields};
 }
 
-/** The sync engine's access to the collections under users/{userId}. */
-export function createFirestoreRemote({firestore, userId}) {
-  const getCollection = name => collection(firestore, 'users', userId, name);
+/** A request that never ends would stop its collection's sync. */
+function defineRequest(sendRequest) {
+  return withCodedErrors(async (...parameters) => {
+    let timer;
+    const timeout = new Promise((resolve, reject) => {
+      timer = setTimeout(
+        () =>
+          reject(
+            new CodedError(
+              ErrorCode.OFFLINE,
+              `No answer in ${REQUEST_TIMEOUT_MS} ms`,
+            ),
+          ),
+        REQUEST_TIMEOUT_MS,
+      );
+    });
+    try {
+      return await Promise.race([sendRequest(...parameters), timeout]);
+    } finally {
+      clearTimeout(timer);
+    }
+  });
+}
+
+/**
+ * The sync engine's access to the collections under users/{userId}. Reads and
+ * writes use Firestore Lite, because the engine has its own cache and queue.
+ */
+export function createFirestoreRemote({
+  firebase: {firestore, firestoreLite},
+  userId,
+}) {
+  const getPath = name => `users/${userId}/${name}`;
+  const getCollection = name => collection(firestoreLite, getPath(name));
 
   return {
     watchLatestCursor: (name, onCursor, onError) =>
-      onServerSnapshot(
-        query(
-          getCollection(name),
-          orderBy('serverUpdatedAt', 'desc'),
-          limit(1),
-        ),
-        snapshot => onCursor(getCursor(snapshot.docs[0])),
+      watchLatestDocument({
+        firestore,
+        path: getPath(name),
+        onDocument: snapshot => onCursor(getCursor(snapshot)),
         onError,
-      ),
+      }),
 
-    fetchPage: withCodedErrors(async (name, cursor, pageSize) => {
-      const {docs} = await getDocsFromServer(
+    fetchPage: defineRequest(async (name, cursor, pageSize) => {
+      const {docs} = await getDocs(
         query(
           getCollection(name),
           orderBy('serverUpdatedAt'),
@@ -72,14 +103,14 @@ export function createFirestoreRemote({firestore, userId}) {
       return {records: docs.map(getRecord), cursor: getCursor(docs.at(-1))};
     }),
 
-    fetchRecord: withCodedErrors(async (name, id) => {
-      const snapshot = await getDocFromServer(doc(getCollection(name), id));
+    fetchRecord: defineRequest(async (name, id) => {
+      const snapshot = await getDoc(doc(getCollection(name), id));
       return snapshot.exists() ? getRecord(snapshot) : null;
     }),
 
     /** Writes all of `records` or none. */
-    writeRecords: withCodedErrors((name, records) => {
-      const batch = writeBatch(firestore);
+    writeRecords: defineRequest((name, records) => {
+      const batch = writeBatch(firestoreLite);
       for (const {id, ...fields} of records) {
         batch.set(doc(getCollection(name), id), {
           ...fields,
@@ -91,14 +122,12 @@ export function createFirestoreRemote({firestore, userId}) {
     }),
 
     /** The result is early by at most the time that an acknowledgement takes to arrive. */
-    fetchServerTime: withCodedErrors(async () => {
+    fetchServerTime: defineRequest(async () => {
       const reference = doc(getCollection('clock'), 'current');
       await setDoc(reference, {serverTime: serverTimestamp()});
       const acknowledgedAt = Date.now();
-      const snapshot = await getDocFromServer(reference);
-      const serverTime = snapshot.get('serverTime', {
-        serverTimestamps: 'previous',
-      });
+      const snapshot = await getDoc(reference);
+      const serverTime = snapshot.get('serverTime');
       return serverTime.toMillis() + (Date.now() - acknowledgedAt);
     }),
   };

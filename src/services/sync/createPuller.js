@@ -57,20 +57,28 @@ export function createPuller({
     }, RECHECK_DELAY_MS);
   }
 
+  async function pullNewRecords() {
+    const previousCursor = cursor;
+    await pullAfter(cursor);
+    if (cursor !== previousCursor) {
+      scheduleRecheck();
+    }
+  }
+
   return {
-    /** `latestCursor` is that of the server's most recently written record. */
+    pullNewRecords,
+
+    /** Reads nothing unless `latestCursor`, that of the server's newest record, is new. */
     async pullChanges(latestCursor) {
       cursor ??= await storedCursor.read();
-      const hasChanges = isCursorAfter(latestCursor, cursor);
       if (isRecheckDue) {
         await pullAfter(recheckCursor);
+        clearTimeout(recheckTimer);
         isRecheckDue = false;
         recheckCursor = null;
-      } else if (hasChanges) {
-        await pullAfter(cursor);
       }
-      if (hasChanges && cursor) {
-        scheduleRecheck();
+      if (isCursorAfter(latestCursor, cursor)) {
+        await pullNewRecords();
       }
     },
 

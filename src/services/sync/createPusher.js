@@ -99,6 +99,7 @@ export function createPusher({
     getRejectedCount: () => rejectedIds.size,
     clearRejections: () => rejectedIds.clear(),
 
+    /** Resolves to true if there were records to send, and all were sent. */
     async pushChanges() {
       const batches = splitIntoBatches(
         Array.from(pendingIds).filter(id => !rejectedIds.has(id)),
@@ -109,10 +110,11 @@ export function createPusher({
           await scheduler.yieldThread();
         }
         if (!isConnected()) {
-          return;
+          return false;
         }
         await pushBatch(batch);
       }
+      return batches.length > 0;
     },
   };
 }

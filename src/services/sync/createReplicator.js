@@ -33,7 +33,10 @@ export function createReplicator(dependencies) {
       await store.load();
       await puller.pullChanges(latestCursor);
       await clock.calibrate();
-      await pusher.pushChanges();
+      // The listener can miss a write that commits together with this push.
+      if (await pusher.pushChanges()) {
+        await puller.pullNewRecords();
+      }
       failureCount = 0;
     } catch (error) {
       if (isConnected()) {
