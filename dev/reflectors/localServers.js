@@ -17,6 +17,9 @@ export const PORT_OFFSETS = {
   dplus: 9,
   dextra: 10,
   dcs: 11,
+  brandMeister: 12,
+  tgif: 13,
+  otherDmr: 14,
 };
 
 const createDstarRow = (prefixes, portOffset) => ({
@@ -71,6 +74,30 @@ export const LOCAL_SERVERS = [
   createDstarRow(['REF'], PORT_OFFSETS.dplus),
   createDstarRow(['XRF'], PORT_OFFSETS.dextra),
   createDstarRow(['DCS', 'XLX'], PORT_OFFSETS.dcs),
+  {
+    network: 'DMR_BM',
+    portOffset: PORT_OFFSETS.brandMeister,
+    credential: PASSWORD_LOGIN,
+    activeTargetId: '91',
+    echoTargetId: '9990',
+    quietTargetId: '98',
+  },
+  {
+    network: 'DMR_TGIF',
+    portOffset: PORT_OFFSETS.tgif,
+    credential: PASSWORD_LOGIN,
+    activeTargetId: '31665',
+    echoTargetId: '9990',
+    quietTargetId: '98',
+  },
+  {
+    network: 'DMR_OTHER',
+    portOffset: PORT_OFFSETS.otherDmr,
+    credential: PASSWORD_LOGIN,
+    activeTargetId: '91',
+    echoTargetId: '9990',
+    quietTargetId: '98',
+  },
 ];
 
 export const APP_AUTH_PATH = '/v1/appauth/request';

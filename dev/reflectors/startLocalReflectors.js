@@ -1,5 +1,7 @@
 import {PUBLIC_PROXY_PASSWORD} from '../../src/radio/protocols/echolink/constants';
 import {createRooms} from './createRooms';
+import {startHomebrewMaster} from './dmr/startHomebrewMaster';
+import {startTerminalMaster} from './dmr/startTerminalMaster';
 import {startDplusReflector} from './dstar/startDplusReflector';
 import {
   startDcsReflector,
@@ -35,6 +37,9 @@ const VOICE_SERVER_STARTERS = {
   [PORT_OFFSETS.dplus]: startDplusReflector,
   [PORT_OFFSETS.dextra]: startDextraReflector,
   [PORT_OFFSETS.dcs]: startDcsReflector,
+  [PORT_OFFSETS.brandMeister]: startTerminalMaster,
+  [PORT_OFFSETS.tgif]: startHomebrewMaster,
+  [PORT_OFFSETS.otherDmr]: startHomebrewMaster,
 };
 
 function createHttpHandler(routes) {

@@ -4,15 +4,22 @@ const CLIENT_TIMEOUT_MS = 30000;
 
 /**
  * Starts a UDP server whose clients join `rooms`.
- * `createControlHandler({send, end, join, hasJoined})` returns the handler of one
+ * `createControlHandler({send, end, join, leave, hasJoined})` returns the handler of one
  * client's login packets; `join` takes the arguments of `rooms.join`.
  */
 export function startRoomServer({rooms, ...address}, createControlHandler) {
   function createSession({send, end}) {
     const memberships = new Map();
+
+    function leave() {
+      memberships.forEach(membership => membership.leave());
+      memberships.clear();
+    }
+
     const handleControlPacket = createControlHandler({
       send,
       end,
+      leave,
       hasJoined: () => memberships.size > 0,
       join(targetId, streamFunctions) {
         if (!memberships.has(targetId)) {
@@ -26,10 +33,7 @@ export function startRoomServer({rooms, ...address}, createControlHandler) {
         handleControlPacket(packet);
         memberships.forEach(({reader}) => reader.handlePacket(packet));
       },
-      close() {
-        memberships.forEach(({leave}) => leave());
-        memberships.clear();
-      },
+      close: leave,
     };
   }
 

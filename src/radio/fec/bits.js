@@ -29,6 +29,12 @@ export function writeBits(bytes, bitOffset, bitCount, value) {
   }
 }
 
+export function copyBits(source, sourceBit, target, targetBit, bitCount) {
+  for (let index = 0; index < bitCount; index++) {
+    writeBit(target, targetBit + index, readBit(source, sourceBit + index));
+  }
+}
+
 /** Reads a field whose bits, most significant first, are at `bitIndices`. */
 export function gatherBits(bytes, bitIndices) {
   let value = 0;

@@ -1,4 +1,5 @@
 import {countSetBits} from './bits';
+import {appendEvenParity, computeRemainder, encodeCyclic} from './cyclicCode';
 
 // Codewords are integers with the 12 data bits in the most significant positions.
 const GENERATOR_POLYNOMIAL = 0xc75;
@@ -8,15 +9,8 @@ const MAX_CORRECTABLE_ERROR_COUNT = 3;
 
 let errorPatternsBySyndrome = null;
 
-function computeSyndrome(codeword) {
-  let remainder = codeword;
-  for (let bit = CODEWORD_BIT_COUNT - 1; bit >= PARITY_BIT_COUNT; bit--) {
-    if (remainder & (1 << bit)) {
-      remainder ^= GENERATOR_POLYNOMIAL << (bit - PARITY_BIT_COUNT);
-    }
-  }
-  return remainder;
-}
+const computeSyndrome = codeword =>
+  computeRemainder(codeword, GENERATOR_POLYNOMIAL);
 
 /** The code is perfect: each syndrome belongs to one pattern of at most 3 errors. */
 function createErrorPatterns() {
@@ -33,8 +27,7 @@ function createErrorPatterns() {
 }
 
 export function encodeGolay23(data) {
-  const shiftedData = data << PARITY_BIT_COUNT;
-  return shiftedData | computeSyndrome(shiftedData);
+  return encodeCyclic(data, GENERATOR_POLYNOMIAL);
 }
 
 /** Returns `{data, errorCount}`. More than 3 errors give wrong data, undetected. */
@@ -49,8 +42,7 @@ export function decodeGolay23(codeword) {
 
 /** Golay(23,12) followed by an even parity bit. */
 export function encodeGolay24(data) {
-  const codeword = encodeGolay23(data);
-  return (codeword << 1) | (countSetBits(codeword) & 1);
+  return appendEvenParity(encodeGolay23(data));
 }
 
 /** Returns `{data, errorCount, isValid}`; `isValid` is false for 4 errors. */

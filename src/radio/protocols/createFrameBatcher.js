@@ -14,9 +14,15 @@ export function createFrameBatcher({codecId, framesPerPacket, onPacket}) {
     onPacket(packet);
   }
 
-  return {
-    hasPendingFrames: () => frames.length > 0,
+  /** Emits a last packet: the pending frames, if any, padded with silence. */
+  function finish() {
+    while (frames.length < framesPerPacket) {
+      frames.push(getSilenceFrame(codecId));
+    }
+    emitPacket(true);
+  }
 
+  return {
     addFrame(frame) {
       frames.push(frame);
       if (frames.length === framesPerPacket) {
@@ -24,12 +30,13 @@ export function createFrameBatcher({codecId, framesPerPacket, onPacket}) {
       }
     },
 
-    /** Emits a last packet: the pending frames, if any, padded with silence. */
-    finish() {
-      while (frames.length < framesPerPacket) {
-        frames.push(getSilenceFrame(codecId));
+    finish,
+
+    /** As `finish`, for a protocol whose terminator holds no audio. */
+    flush() {
+      if (frames.length > 0) {
+        finish();
       }
-      emitPacket(true);
     },
   };
 }

@@ -3,6 +3,8 @@ import {createSequenceUnwrapper} from './createSequenceUnwrapper';
 
 const STREAM_TIMEOUT_MS = 1500;
 const LATE_PACKET_WINDOW_MS = 500;
+/** For protocols in which the next stream may have the same key. */
+export const REUSED_KEY_WINDOW_MS = 150;
 /** A stream silent for this long has lost its terminator and gives way. */
 const TAKEOVER_IDLE_MS = 500;
 
@@ -78,6 +80,11 @@ export function createStreamTracker({
           listener.onVoiceFrame(firstIndex + index, frame),
         );
       }
+    },
+
+    /** After a header, packets with the last stream's key are no longer late. */
+    expectNewStream() {
+      terminated = null;
     },
 
     handleTerminator(streamKey) {

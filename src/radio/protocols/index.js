@@ -1,3 +1,5 @@
+import {createOtherDmrClient, createTgifClient} from './dmr/homebrew/clients';
+import {createBrandMeisterClient} from './dmr/terminal/createBrandMeisterClient';
 import {createDstarClient} from './dstar/createDstarClient';
 import {createEchoLinkClient} from './echolink/createEchoLinkClient';
 import {createAllStarClient, createIaxDirectClient} from './iax2/clients';
@@ -10,6 +12,9 @@ import {createM17Client} from './m17/createM17Client';
  */
 export const PROTOCOLS = {
   ASL: {createClient: createAllStarClient},
+  DMR_BM: {createClient: createBrandMeisterClient},
+  DMR_OTHER: {createClient: createOtherDmrClient},
+  DMR_TGIF: {createClient: createTgifClient},
   DSTAR: {createClient: createDstarClient},
   ECHOLINK: {createClient: createEchoLinkClient, hasOwnDirectory: true},
   IAX: {createClient: createIaxDirectClient},

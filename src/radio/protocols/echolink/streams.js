@@ -26,11 +26,7 @@ export function createStreamWriter(send) {
   return {
     addFrame: batcher.addFrame,
 
-    finish() {
-      if (batcher.hasPendingFrames()) {
-        batcher.finish();
-      }
-    },
+    finish: batcher.flush,
   };
 }
 
