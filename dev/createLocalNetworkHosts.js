@@ -1,10 +1,10 @@
-import {findLocalServer} from './reflectors/localServers';
+import {getLocalEndpoint} from './reflectors/localServers';
 
 /** The `networkHosts` that lead every target to its network's local reflector. */
 export function createLocalNetworkHosts({host, ports}) {
   return {
     getHost: () => host,
     getPort: target =>
-      ports.reflectors + (findLocalServer(target)?.portOffset ?? 0),
+      getLocalEndpoint(target, {host, portBase: ports.reflectors}).port,
   };
 }

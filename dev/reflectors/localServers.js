@@ -20,6 +20,10 @@ export const PORT_OFFSETS = {
   brandMeister: 12,
   tgif: 13,
   otherDmr: 14,
+  fcs: 15,
+  // YSF and P25 take three ports each.
+  ysf: 16,
+  p25: 19,
 };
 
 const createDstarRow = (prefixes, portOffset) => ({
@@ -98,6 +102,32 @@ export const LOCAL_SERVERS = [
     echoTargetId: '9990',
     quietTargetId: '98',
   },
+  {
+    network: 'YSF',
+    portOffset: PORT_OFFSETS.ysf,
+    hasPortPerTarget: true,
+    credential: null,
+    activeTargetId: '12345',
+    echoTargetId: '99999',
+    quietTargetId: '99998',
+  },
+  {
+    network: 'FCS',
+    portOffset: PORT_OFFSETS.fcs,
+    credential: null,
+    activeTargetId: 'FCS00290',
+    echoTargetId: 'FCS00299',
+    quietTargetId: 'FCS00298',
+  },
+  {
+    network: 'P25',
+    portOffset: PORT_OFFSETS.p25,
+    hasPortPerTarget: true,
+    credential: null,
+    activeTargetId: '10200',
+    echoTargetId: '10',
+    quietTargetId: '11',
+  },
 ];
 
 export const APP_AUTH_PATH = '/v1/appauth/request';
@@ -111,8 +141,27 @@ export function findLocalServer({network, targetId}) {
   return servers.find(matchesPrefix) ?? servers[0];
 }
 
+/**
+ * Returns the `{portOffset, targetId}` of each port of a row. `hasPortPerTarget`
+ * marks a protocol whose login does not name the target.
+ */
+export function listServerPorts(server) {
+  const {activeTargetId, echoTargetId, quietTargetId} = server;
+  const targetIds = server.hasPortPerTarget
+    ? [activeTargetId, echoTargetId, quietTargetId]
+    : [activeTargetId];
+  return targetIds.map((targetId, index) => ({
+    portOffset: server.portOffset + index,
+    targetId,
+  }));
+}
+
 export function getLocalEndpoint(target, {host, portBase}) {
-  return {host, port: portBase + findLocalServer(target).portOffset};
+  const ports = listServerPorts(findLocalServer(target));
+  const [idWithoutDgId] = (target.targetId ?? '').split('/');
+  const {portOffset} =
+    ports.find(({targetId}) => targetId === idWithoutDgId) ?? ports[0];
+  return {host, port: portBase + portOffset};
 }
 
 /** The `networkConfig` that points the radio engine at the local services. */

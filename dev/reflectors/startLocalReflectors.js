@@ -22,13 +22,17 @@ import {
   LOCAL_SERVERS,
   PORT_OFFSETS,
   PROXY_FINDER_PATH,
+  listServerPorts,
 } from './localServers';
 import {startM17Reflector} from './m17/startM17Reflector';
 import {nodeTransport} from './nodeTransport';
+import {startP25Reflector} from './p25/startP25Reflector';
 import {startServers} from './startServers';
 import {STATIONS} from './stations';
+import {startFcsServer} from './ysf/startFcsServer';
+import {startYsfReflector} from './ysf/startYsfReflector';
 
-/** Each takes `{transport, host, port, rooms, credential, appAuth}`. */
+/** Each takes `{transport, host, port, rooms, targetId, credential, appAuth}`. */
 const VOICE_SERVER_STARTERS = {
   [PORT_OFFSETS.m17]: startM17Reflector,
   [PORT_OFFSETS.allStar]: startAllStarNode,
@@ -40,6 +44,9 @@ const VOICE_SERVER_STARTERS = {
   [PORT_OFFSETS.brandMeister]: startTerminalMaster,
   [PORT_OFFSETS.tgif]: startHomebrewMaster,
   [PORT_OFFSETS.otherDmr]: startHomebrewMaster,
+  [PORT_OFFSETS.fcs]: startFcsServer,
+  [PORT_OFFSETS.ysf]: startYsfReflector,
+  [PORT_OFFSETS.p25]: startP25Reflector,
 };
 
 function createHttpHandler(routes) {
@@ -63,16 +70,21 @@ export function startLocalReflectors({
   const appAuth = createAppAuthService(LOCAL_PASSWORD);
   const proxyAddress = getAddress(PORT_OFFSETS.echoLinkProxy);
 
+  const listStarters = server =>
+    listServerPorts(server).map(
+      ({portOffset, targetId}) =>
+        () =>
+          VOICE_SERVER_STARTERS[server.portOffset]({
+            ...getAddress(portOffset),
+            rooms: createRooms(server, scriptedStations),
+            targetId,
+            credential: server.credential,
+            appAuth,
+          }),
+    );
+
   return startServers([
-    ...LOCAL_SERVERS.map(
-      server => () =>
-        VOICE_SERVER_STARTERS[server.portOffset]({
-          ...getAddress(server.portOffset),
-          rooms: createRooms(server, scriptedStations),
-          credential: server.credential,
-          appAuth,
-        }),
-    ),
+    ...LOCAL_SERVERS.flatMap(listStarters),
     () =>
       startEchoLinkDirectory({
         ...getAddress(PORT_OFFSETS.echoLinkDirectory),

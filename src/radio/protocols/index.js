@@ -4,6 +4,9 @@ import {createDstarClient} from './dstar/createDstarClient';
 import {createEchoLinkClient} from './echolink/createEchoLinkClient';
 import {createAllStarClient, createIaxDirectClient} from './iax2/clients';
 import {createM17Client} from './m17/createM17Client';
+import {createP25Client} from './p25/createP25Client';
+import {createFcsClient} from './ysf/createFcsClient';
+import {createYsfClient} from './ysf/createYsfClient';
 
 /**
  * The protocol of each network in networks.js. `hasOwnDirectory` marks a client
@@ -17,6 +20,9 @@ export const PROTOCOLS = {
   DMR_TGIF: {createClient: createTgifClient},
   DSTAR: {createClient: createDstarClient},
   ECHOLINK: {createClient: createEchoLinkClient, hasOwnDirectory: true},
+  FCS: {createClient: createFcsClient},
   IAX: {createClient: createIaxDirectClient},
   M17: {createClient: createM17Client},
+  P25: {createClient: createP25Client},
+  YSF: {createClient: createYsfClient},
 };
