@@ -9,6 +9,14 @@ const CAPTURE_DIRECTORY = path.join(__dirname, '../../fixtures/captures');
 export const SERVER_ADDRESS = '127.0.0.4';
 
 export const toHex = bytes => Buffer.from(bytes).toString('hex');
+export const listHex = rows => rows.map(({packet}) => toHex(packet));
+
+// Row filters. In a recording, client A transmits and client B listens.
+export const isSender = row => row.client === 'A' && !row.refusedAttempt;
+export const isListener = row => row.client === 'B';
+export const isRefused = row => row.refusedAttempt;
+export const isLogin = row => ['connect', 'accept'].includes(row.kind);
+export const isVoice = row => ['header', 'voice', 'end'].includes(row.kind);
 
 /**
  * Reads a recorded exchange. Its first line names the programs at both ends and
@@ -138,6 +146,35 @@ export async function startClient({
     transmit,
     isConnected: () => isConnected,
   };
+}
+
+/** Starts a client with the `options` of startClient, and delivers `rows` to it. */
+export async function replayToClient(rows, options) {
+  const fixture = await startClient(options);
+  await fixture.replay(rows);
+  return fixture;
+}
+
+/** Returns the hex packets that the writer `createWriter(send)` makes of `hexFrames`. */
+export function writeStream(createWriter, hexFrames) {
+  const hexPackets = [];
+  const writer = createWriter(packet => hexPackets.push(toHex(packet)));
+  hexFrames.forEach(hex => writer.addFrame(Buffer.from(hex, 'hex')));
+  writer.finish();
+  return hexPackets;
+}
+
+/** Returns the streams that the reader `createReader(listener)` finds in `hexPackets`. */
+export function readStreams(createReader, hexPackets) {
+  const {listener, heard} = createRecordingListener();
+  const reader = createReader(listener);
+  hexPackets.forEach(hex => reader.handlePacket(Buffer.from(hex, 'hex')));
+  return heard.streams;
+}
+
+/** Describes a stream that delivered all of `frames` in order and then ended. */
+export function describeWholeStream(frames, fields) {
+  return {frames, frameIndices: [...frames.keys()], hasEnded: true, ...fields};
 }
 
 /** Makes `createRandomId(maxValue)` return `id`, to match a recorded stream. */

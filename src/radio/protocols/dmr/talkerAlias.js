@@ -13,11 +13,11 @@ const BLOCK_LENGTH = LINK_CONTROL_LENGTH - DATA_OFFSET;
 const Format = {SEVEN_BIT: 0, LATIN_1: 1, UTF_8: 2, UTF_16: 3};
 const BITS_PER_CHARACTER = [7, 8, 8, 16];
 
-/** Returns the link control messages that carry the Latin-1 `text`. */
+/** Returns the link control messages that carry `text`. */
 export function buildTalkerAlias(text) {
   const data = Buffer.alloc(MAX_BLOCK_COUNT * BLOCK_LENGTH);
-  const textLength = data.write(text, 1, 'latin1');
-  data[0] = (Format.LATIN_1 << 6) | (textLength << 1);
+  const textLength = data.write(text, 1);
+  data[0] = (Format.UTF_8 << 6) | (textLength << 1);
   return Array.from(
     {length: Math.ceil((1 + textLength) / BLOCK_LENGTH)},
     (_, index) =>

@@ -1,7 +1,7 @@
 // The link request and reply that DExtra and DCS share.
 import {CodedError} from '../../../utils/CodedError';
 import {ErrorCode} from '../../constants';
-import {concatFields, hasTag, padText} from '../packetFields';
+import {concatFields, hasTag, padText, readPaddedText} from '../packetFields';
 import {CALLSIGN_LENGTH} from './header';
 
 /** A, B and C stand for a repeater's radio bands. */
@@ -33,9 +33,10 @@ export function parseLinkReply(packet) {
   return hasTag(packet, 'ACK', RESULT_OFFSET);
 }
 
+/** True for a client's unlink request and for a reflector's time-out notice. */
 export function isUnlinkPacket(packet) {
   return (
     UNLINK_PACKET_LENGTHS.includes(packet.length) &&
-    hasTag(packet, UNLINK_MODULE, REMOTE_MODULE_OFFSET)
+    readPaddedText(packet, REMOTE_MODULE_OFFSET, 1) === ''
   );
 }

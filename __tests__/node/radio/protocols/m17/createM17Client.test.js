@@ -9,9 +9,14 @@ import {
   parseStreamPacket,
 } from '../../../../../src/radio/protocols/m17/streamPackets';
 import {
+  isListener,
+  isRefused,
+  isSender,
+  isVoice,
+  listHex,
   mockRandomId,
   readCapture,
-  startClient,
+  replayToClient,
   toHex,
 } from '../../../../helpers/radio/captures';
 import {
@@ -23,16 +28,8 @@ installFakeTimers();
 
 const TARGET = {network: 'M17', targetId: 'M17-TST B'};
 const ACCEPT_ROWS = [{timeMs: 0, packet: Buffer.from('ACKN')}];
-const isSender = row => row.client === 'A' && !row.refusedAttempt;
-const isListener = row => row.client === 'B';
-const isVoice = row => ['voice', 'end'].includes(row.kind);
-const listHex = rows => rows.map(({packet}) => toHex(packet));
-
-async function replayRows(rows, station) {
-  const fixture = await startClient({target: TARGET, station});
-  await fixture.replay(rows);
-  return fixture;
-}
+const replayRows = (rows, station) =>
+  replayToClient(rows, {target: TARGET, station});
 
 describe('sending', () => {
   test('matches the recorded client byte for byte, from CONN to DISC', async () => {
@@ -143,10 +140,7 @@ describe('receiving', () => {
 
 describe('failures', () => {
   test('reports NACK as LINK_REFUSED', async () => {
-    const {serverRows} = readCapture(
-      'm17/voice3200',
-      row => row.refusedAttempt,
-    );
+    const {serverRows} = readCapture('m17/voice3200', isRefused);
 
     const {heard} = await replayRows(serverRows);
 
