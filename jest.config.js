@@ -1,5 +1,5 @@
 const ES_MODULE_PACKAGES =
-  '@noble|@ham2k|fractional-indexing|birpc|d3-|internmap';
+  '@noble|@ham2k|fractional-indexing|birpc|d3-|internmap|nitro-core';
 const UNTRANSPILED_UI_PACKAGES =
   '@?react-native|@react-navigation|@shopify/flash-list|@reduxjs|react-redux|immer|@?firebase|@notifee|@sentry|@dr.pogodin';
 

@@ -5,8 +5,11 @@ import {getLocalNetworkConfig} from './reflectors/localServers';
 import {restrictToLocalServers} from './restrictToLocalServers';
 
 /** The app's services on `platform`, reaching only the emulators and reflectors at `host`. */
-export function createLocalServices(platform, {host, ports}) {
-  connectEmulators(platform.firebase, {host, ports});
+export function createLocalServices(
+  platform,
+  {host, ports, firebaseHost = host},
+) {
+  connectEmulators(platform.firebase, {host: firebaseHost, ports});
   return createServices(
     {...platform, ...restrictToLocalServers(platform, [host])},
     {

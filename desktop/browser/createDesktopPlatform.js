@@ -59,6 +59,7 @@ export async function createDesktopPlatform(serviceConfig) {
     },
     crashReporting: {captureError: error => console.error(error)},
     haptics: null,
+    magicTap: null,
     MapComponent: null,
     pttBroadcasts: null,
     backgroundPtt: null,

@@ -9,7 +9,7 @@ import {serveWindow} from './serveWindow';
 const LOOPBACK_ADDRESS = '127.0.0.1';
 const TOKEN_BYTE_COUNT = 16;
 // A page that reloads reconnects within this time.
-const RELOAD_TIMEOUT_MS = 5000;
+const RELOAD_TIMEOUT_MS = 3000;
 const CONTENT_TYPES = {
   '.css': 'text/css',
   '.html': 'text/html; charset=utf-8',

@@ -53,6 +53,7 @@ export function createFakeDeviceAdapters({permissionStatuses} = {}) {
   const spokenTexts = [];
   const hapticEffects = [];
   const capturedErrors = [];
+  const magicTaps = createEventSource();
 
   return {
     audioSession: createFakeAudioSession(),
@@ -74,6 +75,7 @@ export function createFakeDeviceAdapters({permissionStatuses} = {}) {
       captureError: error => capturedErrors.push(error),
     },
     location: {getPosition: async () => ({latitude: 44.9, longitude: -93.2})},
+    magicTap: {onTap: magicTaps.subscribe, sendTap: magicTaps.emit},
     desktopWindow: null,
     MapComponent: null,
   };

@@ -3,6 +3,7 @@ import {radii, sizes, spacing} from '../theme/spacing';
 import AppText from './AppText';
 import Card from './Card';
 import Icon from './Icon';
+import LiveText from './LiveText';
 import TextButton from './TextButton';
 
 const ICONS_BY_TONE = {
@@ -12,23 +13,27 @@ const ICONS_BY_TONE = {
   error: 'alert-circle-outline',
 };
 
-/** `action` is the props of an optional text button. Screen readers speak a banner that `isLive`. */
+const RESULT_TONES = ['error', 'receive'];
+
+/** `action` is the props of an optional text button. Screen readers speak a banner that `isAlert`. */
 const Banner = ({
   message,
   tone = 'warning',
   icon = ICONS_BY_TONE[tone],
   action,
-  isLive = true,
+  isAlert = RESULT_TONES.includes(tone),
 }) => (
   <Card tone={tone} style={styles.banner}>
     <Icon name={icon} size={20} tone={tone} />
-    <AppText
-      role={isLive && tone === 'error' ? 'alert' : undefined}
-      aria-live={isLive ? 'polite' : 'off'}
-      variant="secondary"
-      style={styles.message}>
-      {message}
-    </AppText>
+    {isAlert ? (
+      <LiveText isAlert variant="secondary" style={styles.message}>
+        {message}
+      </LiveText>
+    ) : (
+      <AppText variant="secondary" style={styles.message}>
+        {message}
+      </AppText>
+    )}
     {action && <TextButton {...action} style={styles.action} />}
   </Card>
 );

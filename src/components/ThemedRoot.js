@@ -2,23 +2,19 @@ import {StatusBar} from 'react-native';
 import {ThemeProvider, useTheme} from '../context/ThemeContext';
 import Column from './Column';
 
-const Background = ({children, ...viewProps}) => {
+const Background = ({children}) => {
   const {colors, isDark} = useTheme();
   return (
-    <Column
-      isFlexible
-      collapsable={false}
-      style={{backgroundColor: colors.background}}
-      {...viewProps}>
+    <Column isFlexible style={{backgroundColor: colors.background}}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {children}
     </Column>
   );
 };
 
-const ThemedRoot = ({themeName = 'dark', ...viewProps}) => (
+const ThemedRoot = ({themeName = 'dark', children}) => (
   <ThemeProvider themeName={themeName}>
-    <Background {...viewProps} />
+    <Background>{children}</Background>
   </ThemeProvider>
 );
 

@@ -31,7 +31,7 @@ const Toast = ({toast, onDismiss}) => {
   return (
     <View style={[styles.toast, !action && styles.passive]}>
       <Banner
-        isLive={false}
+        isAlert={false}
         message={message}
         icon={icon}
         tone={tone}

@@ -30,7 +30,7 @@ const SessionNavigator = ({sessionServices}) => {
     <ServicesProvider services={services}>
       <StoreProvider store={services.store}>
         <QueryClientProvider client={queryClient}>
-          <ThemedRoot themeName={theme} onMagicTap={services.radio.unkey}>
+          <ThemedRoot themeName={theme}>
             <ToastProvider>
               <StackNavigator screens={SIGNED_IN_SCREENS} />
             </ToastProvider>

@@ -85,7 +85,7 @@ test('with a screen reader, a second activation ends the transmission', async ()
 test('the magic tap unkeys', async () => {
   const app = await transmitWithScreenReader();
 
-  fireEvent(screen.getByRole('heading', {name: 'Connect'}), 'magicTap');
+  act(app.platform.magicTap.sendTap);
   await advanceAppTime(500);
 
   expect(app.getState()).toBe('CONNECTED');
@@ -94,7 +94,7 @@ test('the magic tap unkeys', async () => {
 test('the magic tap never starts a transmission', async () => {
   const app = await renderConnectedApp();
 
-  fireEvent(screen.getByRole('heading', {name: 'Connect'}), 'magicTap');
+  act(app.platform.magicTap.sendTap);
 
   expect(app.getState()).toBe('CONNECTED');
 });

@@ -71,16 +71,18 @@ export function createBrowserAudio() {
       onStarted: refreshDevices,
     }),
 
-    audioOutput: {openStream: () => openOutputStream(getOutputContext())},
+    audioOutput: {
+      openStream() {
+        // Not awaited: before the first user action, resume() stays pending.
+        getOutputContext().resume();
+        return openOutputStream(getOutputContext());
+      },
+    },
 
     audioSession: {
       routes,
       microphones,
-      // Not awaited: before the first user action, resume() stays pending.
-      async activate() {
-        getOutputContext().resume();
-      },
-      deactivate: () => getOutputContext().suspend(),
+
       async selectRoute(routeId) {
         await setOutputDevice(routeId);
         routes.setValue({...routes.getValue(), currentId: routeId});
@@ -91,7 +93,9 @@ export function createBrowserAudio() {
           currentId: microphoneId,
         });
       },
-      // A PC mixes other programs' audio with ours and never interrupts.
+      // A PC mixes other programs' audio with ours, so there is no session to hold or lose.
+      async activate() {},
+      async deactivate() {},
       onInterruption: () => () => {},
     },
   };

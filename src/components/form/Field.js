@@ -1,5 +1,6 @@
 import AppText from '../AppText';
 import Column from '../Column';
+import LiveText from '../LiveText';
 import SecondaryText from '../SecondaryText';
 
 /** A control between its label and its error or hint. */
@@ -8,9 +9,9 @@ const Field = ({label, hint, errorMessage, children}) => (
     {label && <AppText variant="secondaryStrong">{label}</AppText>}
     {children}
     {errorMessage && (
-      <SecondaryText role="alert" aria-live="polite" tone="error">
+      <LiveText isAlert variant="secondary" tone="error">
         {errorMessage}
-      </SecondaryText>
+      </LiveText>
     )}
     {hint && !errorMessage && <SecondaryText>{hint}</SecondaryText>}
   </Column>

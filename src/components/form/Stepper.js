@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {spacing} from '../../theme/spacing';
-import AppText from '../AppText';
+import LiveText from '../LiveText';
 import IconButton from '../IconButton';
 import RowLabel from '../list/RowLabel';
 import Row from '../Row';
@@ -23,13 +23,9 @@ const Stepper = ({
       disabled={value <= minimum}
       onPress={() => onChange(Math.max(minimum, value - step))}
     />
-    <AppText
-      aria-live="polite"
-      variant="monoBody"
-      isCentered
-      style={styles.value}>
+    <LiveText variant="monoBody" isCentered style={styles.value}>
       {formatValue(value)}
-    </AppText>
+    </LiveText>
     <IconButton
       variant="raised"
       icon="plus"

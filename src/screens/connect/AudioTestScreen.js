@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import AppText from '../../components/AppText';
+import LiveText from '../../components/LiveText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ChipGroup from '../../components/ChipGroup';
@@ -106,9 +106,7 @@ const AudioTestScreen = () => {
           />
         )}
         <Card tone={tone}>
-          <AppText aria-live="polite" variant="heading">
-            {title}
-          </AppText>
+          <LiveText variant="heading">{title}</LiveText>
           <SecondaryText>{message}</SecondaryText>
           <LevelMeter
             level={audioTest.level}

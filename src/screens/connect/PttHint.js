@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
+import LiveText from '../../components/LiveText';
 import SecondaryText from '../../components/SecondaryText';
 import TextButton from '../../components/TextButton';
 import {useServices} from '../../context/ServicesContext';
@@ -50,9 +51,14 @@ const ReadyHint = () => {
   const noticeText = TEXTS_BY_NOTICE[useObservable(radio.linkNotice)];
   if (noticeText) {
     return (
-      <HintText aria-live="polite" tone="warning">
+      <LiveText
+        isAlert
+        isCentered
+        variant="secondary"
+        tone="warning"
+        maxFontSizeMultiplier={FIXED_SIZE_FONT_SCALE}>
         {noticeText}
-      </HintText>
+      </LiveText>
     );
   }
   return (

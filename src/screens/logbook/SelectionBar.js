@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import AppText from '../../components/AppText';
+import LiveText from '../../components/LiveText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
@@ -33,9 +33,7 @@ const SelectionBar = ({items, selectedIds, onSelectionChange, onUpload}) => {
         onPress={() => onSelectionChange(null)}
       />
       <Column isFlexible>
-        <AppText
-          aria-live="polite"
-          variant="bodyStrong">{`${formatInteger(selectedIds.size)} selected`}</AppText>
+        <LiveText variant="bodyStrong">{`${formatInteger(selectedIds.size)} selected`}</LiveText>
       </Column>
       <IconButton
         icon="select-all"

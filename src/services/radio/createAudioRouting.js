@@ -4,10 +4,8 @@ import {combineCleanups} from '../../utils/combineCleanups';
 
 const selectIsActive = state => selectActiveTarget(state) !== null;
 
-function shouldSelect(devices, savedId) {
-  const {available, currentId} = devices.getValue();
-  return savedId !== currentId && available.some(({id}) => id === savedId);
-}
+const isAvailable = (devices, deviceId) =>
+  devices.getValue().available.some(({id}) => id === deviceId);
 
 /** Holds the audio session while connected, on the devices that the user chose. */
 export function createAudioRouting({
@@ -21,10 +19,10 @@ export function createAudioRouting({
 
   async function applySavedDevices() {
     const {audioRouteId, microphoneId} = deviceSettings.values.getValue();
-    if (shouldSelect(routes, audioRouteId)) {
+    if (isAvailable(routes, audioRouteId)) {
       await audioSession.selectRoute(audioRouteId);
     }
-    if (microphones && shouldSelect(microphones, microphoneId)) {
+    if (microphones && isAvailable(microphones, microphoneId)) {
       await audioSession.selectMicrophone(microphoneId);
     }
   }

@@ -46,6 +46,7 @@ export function createRadioService(dependencies) {
     isMicrophonePermitted: () =>
       permissions.isGranted('microphone') && !isInterrupted,
   });
+  const unkey = () => connection.unkey(UnkeyReason.RELEASED);
   const context = {...dependencies, connection};
   const stationSources = [
     account.state,
@@ -65,6 +66,7 @@ export function createRadioService(dependencies) {
     bindRecorder(context),
     platform.audioSession.onInterruption(handleInterruption),
     platform.foregroundService && bindForegroundService(context),
+    platform.magicTap?.onTap(unkey),
     platform.desktopWindow?.onFocusLost(() =>
       connection.unkey(UnkeyReason.INTERRUPTED),
     ),
@@ -120,7 +122,7 @@ export function createRadioService(dependencies) {
     pressPtt: connection.pressPtt,
     releasePtt: connection.releasePtt,
     togglePtt: connection.togglePtt,
-    unkey: () => connection.unkey(UnkeyReason.RELEASED),
+    unkey,
     sendDtmf: connection.sendDtmf,
     getConnectGateReason: target =>
       getConnectGateReason(target, getStation(target)),

@@ -22,7 +22,7 @@ const HardwareKeySection = ({hardwareKey}) => {
           }
         }
       />
-      <ListGroup aria-live="polite">
+      <ListGroup>
         {isLearning ? (
           <LinkRow
             icon="keyboard-outline"

@@ -1,5 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
-import AppText from '../../../components/AppText';
+import LiveText from '../../../components/LiveText';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import Icon from '../../../components/Icon';
@@ -31,9 +31,9 @@ const PressIndicator = () => {
           tone={isPressed ? 'receive' : 'textSecondary'}
         />
         <Column isFlexible>
-          <AppText aria-live="polite" variant="heading">
+          <LiveText variant="heading">
             {isPressed ? 'Pressed' : 'Press your PTT to test it'}
-          </AppText>
+          </LiveText>
           <SecondaryText>
             Keys and buttons don’t transmit on this screen.
           </SecondaryText>
@@ -43,19 +43,25 @@ const PressIndicator = () => {
   );
 };
 
-const DeviceSwitch = ({setting, ...rowProps}) => {
+const DeviceSwitch = ({setting, onEnable, ...rowProps}) => {
   const [deviceSettings, updateDeviceSettings] = useDeviceSettings();
+  const handleChange = isEnabled => {
+    updateDeviceSettings({[setting]: isEnabled});
+    if (isEnabled) {
+      onEnable?.();
+    }
+  };
   return (
     <SwitchRow
       value={Boolean(deviceSettings[setting])}
-      onChange={value => updateDeviceSettings({[setting]: value})}
+      onChange={handleChange}
       {...rowProps}
     />
   );
 };
 
 const PttSettingsScreen = () => {
-  const {pttSources, announcer} = useServices();
+  const {pttSources, announcer, permissions} = useServices();
   const {hardwareKey, bluetoothButton, backgroundPtt, supportsBroadcasts} =
     pttSources;
 
@@ -88,6 +94,8 @@ const PttSettingsScreen = () => {
             <ListGroup>
               <DeviceSwitch
                 setting="isPttBroadcastEnabled"
+                // Android delivers speaker-microphones' events only with this permission.
+                onEnable={() => permissions.requestPermission('bluetooth')}
                 icon="radio-handheld"
                 label="Use the maker’s PTT signal"
                 description="Works with the screen off. Other apps on this phone can send the same signal while you are connected."

@@ -1,0 +1,15 @@
+import {getPorts} from '../../../dev/ports';
+import {startPreviewRig} from '../../../dev/preview/startPreviewRig';
+import './locatorMatchers';
+
+/** Returns the calling file's preview rig, which is filled in before its first test. */
+export function installPreviewRig() {
+  const rig = {};
+  jest.setTimeout(180_000);
+  beforeAll(async () => {
+    Object.assign(rig, await startPreviewRig({ports: getPorts()}));
+  });
+  afterEach(() => rig.closeDevices());
+  afterAll(() => rig.close());
+  return rig;
+}

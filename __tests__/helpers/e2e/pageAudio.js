@@ -1,0 +1,32 @@
+import {SPEECH_WAV_PATH} from '../../../dev/preview/startRemoteStation';
+import {readWavFile} from '../../../dev/readWavFile';
+import {computeStoi, estimateDelay} from '../stoi';
+
+// A string, because Babel's helpers do not exist in the page.
+const RECORD_OUTPUT_SCRIPT = `{
+  window.playedSamples = [];
+  const {start} = AudioBufferSourceNode.prototype;
+  AudioBufferSourceNode.prototype.start = function (time) {
+    playedSamples.push(...this.buffer.getChannelData(0).map(sample => sample * 32768));
+    start.call(this, time);
+  };
+  undefined;
+}`;
+
+/** Starts recording what `page` plays. Resolves to `waitForSamples(sampleCount)`. */
+export async function recordPageOutput(page) {
+  await page.evaluate(RECORD_OUTPUT_SCRIPT);
+  return async sampleCount => {
+    await page.waitForFunction(`playedSamples.length >= ${sampleCount}`);
+    return Int16Array.from(await page.evaluate('playedSamples'));
+  };
+}
+
+/** Returns the STOI of `samples` against the part of the looping speech clip that they match. */
+export function scoreSpeech(samples) {
+  const clip = readWavFile(SPEECH_WAV_PATH);
+  const loopedClip = Int16Array.from([...clip, ...clip, ...clip]);
+  return computeStoi(samples, loopedClip, {
+    delaySamples: estimateDelay(samples, loopedClip, clip.length),
+  });
+}
