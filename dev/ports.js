@@ -5,7 +5,7 @@ export const PORT_RANGE_SIZE = 100;
 
 const PORT_OFFSETS = {
   preview: 0,
-  relay: 1,
+  ambeServer: 1,
   auth: 10,
   firestore: 11,
   functions: 12,

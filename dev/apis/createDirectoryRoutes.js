@@ -1,6 +1,9 @@
 import {LISTED_STATIONS} from '../reflectors/echolink/listedStations';
 import {createSampleSites} from './sampleSites';
 
+const ECHO_NAME = 'Echo Test';
+const QUIET_NAME = 'Quiet Room';
+
 const padNumber = (number, length) => String(number).padStart(length, '0');
 const formatLines = (count, formatLine) =>
   `${createSampleSites(count).map(formatLine).join('\n')}\n`;
@@ -35,9 +38,16 @@ function formatEchoLinkLogins() {
   return `<html><body><table>${tableRows.join('\n')}</table></body></html>`;
 }
 
+function formatFcsRooms() {
+  return formatLines(100, ({index, name}) => {
+    const roomName = {98: QUIET_NAME, 99: ECHO_NAME}[index] ?? name;
+    return `FCS002${padNumber(index, 2)};${roomName};FCS002 - ${roomName};;;`;
+  });
+}
+
 function listTalkgroups(namedTalkgroups, firstId) {
   return [
-    ...Object.entries(namedTalkgroups),
+    ...Object.entries({98: 'Quiet Test', ...namedTalkgroups}),
     ...createSampleSites(150).map(({index, name}) => [
       String(firstId + index * 3),
       name,
@@ -47,16 +57,22 @@ function listTalkgroups(namedTalkgroups, firstId) {
 
 /** The routes of every directory source. Each row's address is the local reflector of its network. */
 export function createDirectoryRoutes({host, getReflector}) {
-  const listReflectors = (network, count, getDesignator) =>
-    createSampleSites(count).map(({index, name, callsign, countryCode}) => ({
-      designator: getDesignator(index),
-      name,
-      sponsor: callsign,
-      country: countryCode,
-      dns: null,
-      ipv4: host,
-      port: getReflector(network).port,
-    }));
+  function listReflectors(network, namesById, getGeneratedId) {
+    const namedIds = Object.keys(namesById);
+    return createSampleSites(90).map(({index, name, callsign, countryCode}) => {
+      const id = namedIds[index] ?? getGeneratedId(index - namedIds.length);
+      return {
+        designator: network === 'P25' ? Number(id) : id,
+        name: namesById[id] ?? name,
+        sponsor: callsign,
+        country: countryCode,
+        dns: null,
+        ipv4: host,
+        port: getReflector(network, id).port,
+      };
+    });
+  }
+
   const formatDstarHosts = prefix =>
     formatLines(
       60,
@@ -67,23 +83,24 @@ export function createDirectoryRoutes({host, getReflector}) {
     'DPlus_Hosts.txt': () => formatDstarHosts('REF'),
     'DExtra_Hosts.txt': () => formatDstarHosts('XRF'),
     'DCS_Hosts.txt': () => formatDstarHosts('DCS'),
-    'FCS_Hosts.txt': () =>
-      formatLines(
-        100,
-        ({index, name}) =>
-          `FCS002${padNumber(index, 2)};${name};FCS002 - ${name};;;`,
-      ),
+    'FCS_Hosts.txt': formatFcsRooms,
     'DMR_Hosts.txt': () =>
       `FreeDMR_Local\t0000\t${host}\tpassw0rd\t${getReflector('DMR_OTHER').port}\n`,
   };
   const dvrefLists = {
     ysf: () => ({
-      reflectors: listReflectors('YSF', 150, index =>
-        padNumber(12345 + index * 101, 5),
+      reflectors: listReflectors(
+        'YSF',
+        {12345: 'Minneapolis Hub', 99998: QUIET_NAME, 99999: ECHO_NAME},
+        index => String(20000 + index * 101),
       ),
     }),
     p25: () => ({
-      reflectors: listReflectors('P25', 80, index => 10200 + index * 10),
+      reflectors: listReflectors(
+        'P25',
+        {10: ECHO_NAME, 11: QUIET_NAME},
+        index => String(10200 + index * 10),
+      ),
     }),
     dmr: () => ({
       networks: [
@@ -140,15 +157,11 @@ export function createDirectoryRoutes({host, getReflector}) {
         .join('\n'),
 
     M17_HOSTS_URL() {
-      const [first, ...others] = listReflectors(
+      const reflectors = listReflectors(
         'M17',
-        90,
-        index => `M17-${padNumber(index * 11, 3)}`,
+        {'M17-M17': 'M17 Project'},
+        index => `M17-${padNumber(index * 11 + 1, 3)}`,
       );
-      const reflectors = [
-        {...first, designator: 'M17-M17', name: 'M17 Project'},
-        ...others,
-      ];
       return {
         reflectors: reflectors.map(reflector => ({
           ...reflector,

@@ -2,8 +2,8 @@ import {once} from 'node:events';
 import http from 'node:http';
 import {text as readText} from 'node:stream/consumers';
 import {PROVIDER_URLS} from '../../functions/config';
-import {createLocalNetworkHosts} from '../createLocalNetworkHosts';
 import {LOOPBACK_HOST} from '../emulators/constants';
+import {getLocalEndpoint} from '../reflectors/localServers';
 import {createDirectoryRoutes} from './createDirectoryRoutes';
 import {createFakeQrzLogbook} from './createFakeQrzLogbook';
 import {LOOKUP_ROUTES} from './lookupRoutes';
@@ -24,11 +24,11 @@ async function handleRequest(routes, request, response) {
  * holds the settings that point the functions here.
  */
 export async function startFakeApis({ports, reflectorHost = LOOPBACK_HOST}) {
-  const {getPort} = createLocalNetworkHosts({host: reflectorHost, ports});
-  const getReflector = network => ({
-    host: reflectorHost,
-    port: getPort({network, targetId: ''}),
-  });
+  const getReflector = (network, targetId) =>
+    getLocalEndpoint(
+      {network, targetId},
+      {host: reflectorHost, portBase: ports.reflectors},
+    );
   const routes = {
     ...createDirectoryRoutes({host: reflectorHost, getReflector}),
     ...LOOKUP_ROUTES,

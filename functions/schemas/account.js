@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {allowBlank, dmrIdSchema, gridSchema} from './fields.js';
+import {allowBlank, dmrIdSchema, formatCallsign, gridSchema} from './fields.js';
 
 const MIN_PASSWORD_LENGTH = 8;
 // A base callsign of 3 to 7 characters, then an optional /suffix.
@@ -16,8 +16,7 @@ const newPasswordSchema = z
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`);
 const ownCallsignSchema = z
   .string()
-  .trim()
-  .toUpperCase()
+  .overwrite(formatCallsign)
   .regex(
     OWN_CALLSIGN_PATTERN,
     'Enter a valid callsign, such as W1AW or G0XYZ/P.',

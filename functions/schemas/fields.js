@@ -54,6 +54,10 @@ export const createIntegerSchema = ({min, max}, message) =>
 export const formatGrid = grid =>
   grid.slice(0, 4).toUpperCase() + grid.slice(4).toLowerCase();
 
+/** Operators also write zero as Ø. */
+export const formatCallsign = text =>
+  text.trim().toUpperCase().replaceAll('Ø', '0');
+
 export const documentIdSchema = z.string().regex(/^[\w-]{1,128}$/);
 export const networkSchema = z.enum(NETWORK_IDS, 'Choose a network.');
 export const targetIdSchema = createRequiredTextSchema(
@@ -91,8 +95,7 @@ export const gridSchema = z
 
 export const stationCallsignSchema = z
   .string('Enter a callsign.')
-  .trim()
-  .toUpperCase()
+  .overwrite(formatCallsign)
   .regex(
     STATION_CALLSIGN_PATTERN,
     'Enter a callsign such as W1AW or F/HB9XYZ.',

@@ -204,6 +204,7 @@ export function createUserServices({
   const stopFunctions = [
     account.onSessionEnd(close),
     sync.close,
+    services.deviceSettings.close,
     services.positions.close,
     services.player.stop,
     services.recorder.stop,

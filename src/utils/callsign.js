@@ -1,8 +1,9 @@
 import {parseCallsign} from '@ham2k/lib-callsigns';
+import {formatCallsign} from './schemas';
 
 /** Removes a module letter or link suffix: "n7tae d" gives N7TAE, and W1AW-R gives W1AW. */
 export function removeStationSuffix(text) {
-  return text.trim().toUpperCase().split(/[\s-]/)[0];
+  return formatCallsign(text).split(/[\s-]/)[0];
 }
 
 /** Also removes a prefix and a /suffix: F/HB9XYZ/P gives HB9XYZ. */

@@ -9,22 +9,34 @@ const JSON_WEB_TOKEN_PATTERN = /eyJ[\w-]+\.[\w-]+\.[\w-]*/g;
 const MAX_DEPTH = 12;
 
 // Process-wide, because the crash reporter starts before any user signs in.
-const knownSecrets = [];
+const knownSecrets = new Set();
+let knownSecretsPattern = null;
+
+/** A short secret also occurs inside ordinary words, where removing it would reveal it. */
+function getPatternSource(secret) {
+  const escaped = secret.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+  return /^\w{1,5}$/.test(secret) ? `\\b${escaped}\\b` : escaped;
+}
 
 /** Makes `redactSecrets` remove every later occurrence of `secret`. */
 export function registerSecret(secret) {
-  if (secret && !knownSecrets.includes(secret)) {
-    knownSecrets.push(secret);
+  if (secret && !knownSecrets.has(secret)) {
+    knownSecrets.add(secret);
     // Longest first, since one secret can contain another.
-    knownSecrets.sort((first, second) => second.length - first.length);
+    const secrets = [...knownSecrets].sort(
+      (first, second) => second.length - first.length,
+    );
+    knownSecretsPattern = new RegExp(
+      secrets.map(getPatternSource).join('|'),
+      'g',
+    );
   }
 }
 
 export function redactKnownSecrets(text) {
-  return knownSecrets.reduce(
-    (result, secret) => result.split(secret).join(REDACTED),
-    text,
-  );
+  return knownSecretsPattern
+    ? text.replace(knownSecretsPattern, REDACTED)
+    : text;
 }
 
 function redactText(text) {

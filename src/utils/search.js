@@ -1,4 +1,5 @@
-const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+// No letter below U+00C0 has an accent.
+const EXTENDED_CHARACTER_PATTERN = /[\u00c0-\uffff]/;
 const COMBINING_MARKS_PATTERN = /[\u0300-\u036f]/g;
 // Characters that Unicode decomposition leaves unchanged.
 const ASCII_EQUIVALENTS = {
@@ -19,7 +20,7 @@ const UNDECOMPOSED_PATTERN = new RegExp(
 /** Removes case and accents, so that "São" and "SAO" compare equal. */
 export function normalizeSearchText(text) {
   const lowerCaseText = text.toLowerCase();
-  if (!NON_ASCII_PATTERN.test(lowerCaseText)) {
+  if (!EXTENDED_CHARACTER_PATTERN.test(lowerCaseText)) {
     return lowerCaseText;
   }
   return lowerCaseText
@@ -33,14 +34,31 @@ export function createSearchKey(values) {
   return normalizeSearchText(values.join(' '));
 }
 
-export function getSearchTerms(query) {
+function getSearchTerms(query) {
   return normalizeSearchText(query).split(/\s+/).filter(Boolean);
 }
 
-/** Keeps the `items` whose `searchKey` contains every word of `query`. */
+/**
+ * Returns `filterItems(query)`, which keeps the `items` whose `searchKey`
+ * contains every word of `query`. It remembers the matches of the last query's
+ * words, so a keystroke searches only for the word that changed.
+ */
+export function createQueryFilter(items) {
+  const steps = [];
+  return function filterItems(query) {
+    return getSearchTerms(query).reduce((candidates, term, index) => {
+      if (steps[index]?.term !== term) {
+        steps.length = index;
+        steps.push({
+          term,
+          matches: candidates.filter(item => item.searchKey.includes(term)),
+        });
+      }
+      return steps[index].matches;
+    }, items);
+  };
+}
+
 export function filterByQuery(items, query) {
-  return getSearchTerms(query).reduce(
-    (matches, term) => matches.filter(item => item.searchKey.includes(term)),
-    items,
-  );
+  return createQueryFilter(items)(query);
 }

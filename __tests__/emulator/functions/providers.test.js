@@ -35,8 +35,14 @@ describe('directories', () => {
         network !== 'ECHOLINK' && !getNetwork(network).requiresServer,
     );
 
-    for (const {network, activeTargetId} of servers) {
-      const target = {network, targetId: activeTargetId};
+    const targets = servers.flatMap(
+      ({network, activeTargetId, echoTargetId}) => [
+        {network, targetId: activeTargetId},
+        {network, targetId: echoTargetId},
+      ],
+    );
+
+    for (const target of targets) {
       expect(await resolveEndpoint(target)).toEqual(
         getLocalEndpoint(target, {
           host: LOOPBACK_HOST,

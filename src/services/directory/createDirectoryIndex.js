@@ -1,6 +1,17 @@
-import {createSearchKey, filterByQuery} from '../../utils/search';
-import {compareBy} from '../compareBy';
+import {createQueryFilter, createSearchKey} from '../../utils/search';
 import {DirectorySort} from '../constants';
+
+const hasActiveCount = row => row.activeCount !== undefined;
+
+function orderByActivity(rows) {
+  return rows
+    .filter(hasActiveCount)
+    .sort(
+      (first, second) =>
+        second.activeCount - first.activeCount || first.idRank - second.idRank,
+    )
+    .concat(rows.filter(row => !hasActiveCount(row)));
+}
 
 /**
  * A searchable list of `rowCount` rows. They are added in name order and carry
@@ -9,26 +20,26 @@ import {DirectorySort} from '../constants';
 export function createDirectoryIndex(rowCount) {
   const rowsByName = [];
   const rowsById = new Array(rowCount).fill(null);
-  const activeRows = [];
-  let rowsByActivity = null;
+  // Rows lie in memory in name order, which makes that order the fastest to search.
+  const filterRows = createQueryFilter(rowsByName);
+  let hasActivity = false;
 
-  function getSortedRows(sort) {
-    if (sort === DirectorySort.ACTIVITY && activeRows.length > 0) {
-      rowsByActivity ??= activeRows
-        .sort(
-          compareBy(
-            row => -row.activeCount,
-            row => row.idRank,
-          ),
-        )
-        .concat(rowsByName.filter(row => row.activeCount === undefined));
-      return rowsByActivity;
+  function orderById(rows) {
+    const isMatch = new Uint8Array(rowCount);
+    for (let index = 0; index < rows.length; index++) {
+      isMatch[rows[index].idRank] = 1;
     }
-    return sort === DirectorySort.ID ? rowsById : rowsByName;
+    const orderedRows = [];
+    for (let idRank = 0; orderedRows.length < rows.length; idRank++) {
+      if (isMatch[idRank] !== 0) {
+        orderedRows.push(rowsById[idRank]);
+      }
+    }
+    return orderedRows;
   }
 
   return {
-    /** Takes ownership of `row`. */
+    /** Takes ownership of `row`. All rows are added before the first search. */
     addRow(row) {
       row.searchKey = createSearchKey([
         row.targetId,
@@ -37,12 +48,19 @@ export function createDirectoryIndex(rowCount) {
       ]);
       rowsByName.push(row);
       rowsById[row.idRank] = row;
-      if (row.activeCount !== undefined) {
-        activeRows.push(row);
-      }
+      hasActivity ||= hasActiveCount(row);
     },
-    hasActivity: () => activeRows.length > 0,
-    search: ({query = '', sort} = {}) =>
-      filterByQuery(getSortedRows(sort), query),
+
+    hasActivity: () => hasActivity,
+
+    search({query = '', sort} = {}) {
+      const rows = filterRows(query);
+      if (sort === DirectorySort.ID) {
+        return rows.length === rowCount ? rowsById : orderById(rows);
+      }
+      return sort === DirectorySort.ACTIVITY && hasActivity
+        ? orderByActivity(rows)
+        : rows;
+    },
   };
 }

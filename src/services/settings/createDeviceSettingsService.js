@@ -6,20 +6,27 @@ import {DEFAULT_DEVICE_SETTINGS} from './constants';
 export function createDeviceSettingsService({storedValue}) {
   const values = createObservable(DEFAULT_DEVICE_SETTINGS);
   let overrides = {};
+  let isClosed = false;
 
   function setOverrides(nextOverrides) {
     overrides = nextOverrides;
     values.setValue({...DEFAULT_DEVICE_SETTINGS, ...overrides});
   }
 
-  function update(changes) {
+  async function update(changes) {
     setOverrides({...overrides, ...changes});
-    return storedValue.write(overrides);
+    if (!isClosed) {
+      await storedValue.write(overrides);
+    }
   }
 
   return {
     values,
     update,
+
+    close() {
+      isClosed = true;
+    },
 
     async load() {
       const stored = await storedValue.read();

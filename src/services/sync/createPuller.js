@@ -29,6 +29,7 @@ export function createPuller({
   let recheckTimer = null;
   let recheckCursor = null;
   let isRecheckDue = false;
+  let isClosed = false;
 
   async function pullAfter(startCursor) {
     let page = {cursor: startCursor, records: []};
@@ -60,7 +61,7 @@ export function createPuller({
   async function pullNewRecords() {
     const previousCursor = cursor;
     await pullAfter(cursor);
-    if (cursor !== previousCursor) {
+    if (cursor !== previousCursor && !isClosed) {
       scheduleRecheck();
     }
   }
@@ -82,6 +83,9 @@ export function createPuller({
       }
     },
 
-    close: () => clearTimeout(recheckTimer),
+    close() {
+      isClosed = true;
+      clearTimeout(recheckTimer);
+    },
   };
 }

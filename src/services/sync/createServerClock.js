@@ -2,11 +2,14 @@
 export function createServerClock({remote, storedOffset, getDeviceTime}) {
   let offsetMs = 0;
   let measurement = null;
+  let isClosed = false;
 
   async function measureOffset() {
     try {
       offsetMs = (await remote.fetchServerTime()) - getDeviceTime();
-      await storedOffset.write(offsetMs);
+      if (!isClosed) {
+        await storedOffset.write(offsetMs);
+      }
     } catch (error) {
       measurement = null;
       throw error;
@@ -20,6 +23,9 @@ export function createServerClock({remote, storedOffset, getDeviceTime}) {
     getTime: () => getDeviceTime() + offsetMs,
     /** Measures the offset once, until `invalidate` is called. */
     calibrate: () => (measurement ??= measureOffset()),
+    close() {
+      isClosed = true;
+    },
     invalidate() {
       measurement = null;
     },

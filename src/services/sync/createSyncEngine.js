@@ -101,6 +101,7 @@ export function createSyncEngine({
     /** Waits for local writes, but never for the server. */
     async close() {
       stopConnectivityListener?.();
+      clock.close();
       replicators.forEach(replicator => replicator.close());
       await Promise.all(stores.map(store => store.close()));
     },

@@ -1,4 +1,5 @@
 import {
+  formatCallsign,
   formatGrid,
   GRID_PATTERN,
   MAX_CONTACT_LENGTHS,
@@ -162,7 +163,7 @@ export function convertRecordToContact({
   }
 
   const contactFields = takeOptionalFields(fields);
-  contactFields.callsign = callsign.toUpperCase();
+  contactFields.callsign = formatCallsign(callsign);
   contactFields.qsoStart = qsoStart;
   contactFields.qsoEnd = takeEnd(fields, dayStart, qsoStart);
   // One JSON string, which loading the logbook does not have to parse.

@@ -1,10 +1,10 @@
 import {Buffer} from 'buffer';
+import {createTagScanner} from './createTagScanner';
 import {findValueEnd} from './findValueEnd';
-import {decodeLatin1, MAX_TAG_LENGTH, parseTag} from './syntax';
+import {decodeLatin1} from './syntax';
 
 const CHUNK_LENGTH = 8192;
 const MAX_VALUE_LENGTH = 30_000;
-const MAX_CACHED_TAG_COUNT = 5000;
 const SPACE = 0x20;
 const LESS_THAN = 0x3c;
 const NON_ASCII_PATTERN = /[\x80-\xff]/g;
@@ -13,6 +13,8 @@ function findNonAscii(text, startIndex) {
   NON_ASCII_PATTERN.lastIndex = startIndex;
   return NON_ASCII_PATTERN.exec(text)?.index ?? text.length;
 }
+
+const isSeparator = byte => byte <= SPACE || byte === LESS_THAN;
 
 const createRecord = () => ({
   fields: {},
@@ -27,22 +29,10 @@ const createRecord = () => ({
  * false if its EOR is missing.
  */
 export function createAdifReader(bytes, onRecord) {
-  // A log repeats a few hundred distinct tags.
-  const tagsByText = new Map();
+  const scanTag = createTagScanner(bytes);
   let position = 0;
   let record = createRecord();
   let hasAdifSyntax = false;
-
-  function getTag(text) {
-    let tag = tagsByText.get(text);
-    if (!tag) {
-      tag = parseTag(text);
-      if (tag && tagsByText.size < MAX_CACHED_TAG_COUNT) {
-        tagsByText.set(text, tag);
-      }
-    }
-    return tag;
-  }
 
   function endRecord(isComplete) {
     record.isComplete = isComplete;
@@ -71,49 +61,48 @@ export function createAdifReader(bytes, onRecord) {
   }
 
   /** Reads a value that is not ASCII, has a wrong length or crosses chunks. Returns its end offset. */
-  function readIrregularField({name, length}, start) {
-    if (length > MAX_VALUE_LENGTH || start + length > bytes.length) {
+  function readIrregularField({name, valueLength}, start) {
+    if (valueLength > MAX_VALUE_LENGTH || start + valueLength > bytes.length) {
       record.hasOversizedValue = true;
       return start;
     }
-    const end = findValueEnd(bytes, start, length);
+    const end = findValueEnd(bytes, start, valueLength);
     const value = Buffer.from(bytes.subarray(start, end)).toString('utf8');
     record.hasUnreadableText ||= value.includes('\ufffd');
     addField(name, value);
     return end;
   }
 
-  /** Returns the index in `text` after the last whole tag or value. */
-  function readTags(text) {
+  /** Reads the tags that start in `text`, the chunk at `chunkStart`. Returns the offset after them. */
+  function readTags(text, chunkStart) {
     let index = 0;
     let asciiEnd = -1;
-    for (;;) {
-      const tagStart = text.indexOf('<', index);
-      const tagEnd = tagStart < 0 ? -1 : text.indexOf('>', tagStart);
-      if (tagEnd < 0) {
-        return index;
+    while (index < text.length) {
+      const tag =
+        bytes[chunkStart + index] === LESS_THAN
+          ? scanTag(chunkStart + index)
+          : null;
+      if (tag === null) {
+        index += 1;
+        continue;
       }
-      const tag = getTag(text.slice(tagStart + 1, tagEnd));
-      index = tagEnd + 1;
-      if (!tag) {
-        // Free text can hold a < of its own before the next tag.
-        index = Math.max(text.lastIndexOf('<', tagEnd), tagStart + 1);
-      } else if (tag.length === undefined) {
+      index += tag.tagLength;
+      if (tag.valueLength === undefined) {
         handleMarker(tag.name);
+        continue;
+      }
+      if (asciiEnd < index) {
+        asciiEnd = findNonAscii(text, index);
+      }
+      const valueEnd = index + tag.valueLength;
+      if (valueEnd < asciiEnd && isSeparator(bytes[chunkStart + valueEnd])) {
+        addField(tag.name, text.slice(index, valueEnd));
+        index = valueEnd;
       } else {
-        if (asciiEnd < index) {
-          asciiEnd = findNonAscii(text, index);
-        }
-        const valueEnd = index + tag.length;
-        const nextCode = valueEnd < asciiEnd ? text.charCodeAt(valueEnd) : NaN;
-        if (nextCode <= SPACE || nextCode === LESS_THAN) {
-          addField(tag.name, text.slice(index, valueEnd));
-          index = valueEnd;
-        } else {
-          index = readIrregularField(tag, position + index) - position;
-        }
+        index = readIrregularField(tag, chunkStart + index) - chunkStart;
       }
     }
+    return chunkStart + index;
   }
 
   return {
@@ -122,14 +111,10 @@ export function createAdifReader(bytes, onRecord) {
     getProgress: () => position / bytes.length,
 
     readChunk() {
-      const isLastChunk = position + CHUNK_LENGTH >= bytes.length;
-      const readLength = readTags(
+      position = readTags(
         decodeLatin1(bytes, position, position + CHUNK_LENGTH),
+        position,
       );
-      // The overlap lets the next chunk see a tag that this one cut.
-      position = isLastChunk
-        ? bytes.length
-        : position + Math.max(readLength, CHUNK_LENGTH - MAX_TAG_LENGTH);
       if (
         position >= bytes.length &&
         (record.fields.CALL || record.fields.QSO_DATE)
