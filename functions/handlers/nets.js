@@ -4,8 +4,20 @@ import {readNets} from '../repositories/nets.js';
 import {documentIdSchema, netSchema} from '../schemas/index.js';
 import {defineCallable} from './defineCallable.js';
 
+function isTimeZone(timeZone) {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', {timeZone}));
+  } catch {
+    return false;
+  }
+}
+
 const listedNetSchema = netSchema.extend({
   id: documentIdSchema,
+  timeZone: netSchema.shape.timeZone.refine(
+    isTimeZone,
+    'Not an IANA time zone',
+  ),
   alternateTargets: z
     .array(netSchema.pick({network: true, targetId: true}))
     .default([]),

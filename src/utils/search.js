@@ -34,31 +34,14 @@ export function createSearchKey(values) {
   return normalizeSearchText(values.join(' '));
 }
 
-function getSearchTerms(query) {
+export function getSearchTerms(query) {
   return normalizeSearchText(query).split(/\s+/).filter(Boolean);
 }
 
-/**
- * Returns `filterItems(query)`, which keeps the `items` whose `searchKey`
- * contains every word of `query`. It remembers the matches of the last query's
- * words, so a keystroke searches only for the word that changed.
- */
-export function createQueryFilter(items) {
-  const steps = [];
-  return function filterItems(query) {
-    return getSearchTerms(query).reduce((candidates, term, index) => {
-      if (steps[index]?.term !== term) {
-        steps.length = index;
-        steps.push({
-          term,
-          matches: candidates.filter(item => item.searchKey.includes(term)),
-        });
-      }
-      return steps[index].matches;
-    }, items);
-  };
-}
-
+/** Keeps the `items` whose `searchKey` contains every word of `query`. */
 export function filterByQuery(items, query) {
-  return createQueryFilter(items)(query);
+  return getSearchTerms(query).reduce(
+    (matches, term) => matches.filter(item => item.searchKey.includes(term)),
+    items,
+  );
 }

@@ -1,5 +1,6 @@
-import {createQueryFilter, createSearchKey} from '../../utils/search';
+import {createSearchKey} from '../../utils/search';
 import {DirectorySort} from '../constants';
+import {createRowFilter} from './createRowFilter';
 
 const hasActiveCount = row => row.activeCount !== undefined;
 
@@ -20,22 +21,14 @@ function orderByActivity(rows) {
 export function createDirectoryIndex(rowCount) {
   const rowsByName = [];
   const rowsById = new Array(rowCount).fill(null);
-  // Rows lie in memory in name order, which makes that order the fastest to search.
-  const filterRows = createQueryFilter(rowsByName);
+  const filtersBySort = {};
   let hasActivity = false;
 
-  function orderById(rows) {
-    const isMatch = new Uint8Array(rowCount);
-    for (let index = 0; index < rows.length; index++) {
-      isMatch[rows[index].idRank] = 1;
+  function getSortedRows(sort) {
+    if (sort === DirectorySort.ACTIVITY && hasActivity) {
+      return orderByActivity(rowsByName);
     }
-    const orderedRows = [];
-    for (let idRank = 0; orderedRows.length < rows.length; idRank++) {
-      if (isMatch[idRank] !== 0) {
-        orderedRows.push(rowsById[idRank]);
-      }
-    }
-    return orderedRows;
+    return sort === DirectorySort.ID ? rowsById : rowsByName;
   }
 
   return {
@@ -53,14 +46,9 @@ export function createDirectoryIndex(rowCount) {
 
     hasActivity: () => hasActivity,
 
-    search({query = '', sort} = {}) {
-      const rows = filterRows(query);
-      if (sort === DirectorySort.ID) {
-        return rows.length === rowCount ? rowsById : orderById(rows);
-      }
-      return sort === DirectorySort.ACTIVITY && hasActivity
-        ? orderByActivity(rows)
-        : rows;
+    search({query = '', sort = DirectorySort.NAME} = {}) {
+      filtersBySort[sort] ??= createRowFilter(getSortedRows(sort));
+      return filtersBySort[sort](query);
     },
   };
 }
