@@ -23,6 +23,7 @@ import {permissions} from './permissions';
 import {backgroundPtt} from './ptt/backgroundPtt';
 import {createBluetooth} from './ptt/bluetooth';
 import {createHardwareKeys} from './ptt/hardwareKeys';
+import {magicTap} from './ptt/magicTap';
 import {pttBroadcasts} from './ptt/pttBroadcasts';
 import {createSerialPort} from './serialPort';
 import {files} from './storage/files';
@@ -36,6 +37,7 @@ const createAndroidAdapters = reportError => ({
   backgroundPtt,
   foregroundService: createForegroundService(reportError),
   serialPort: createSerialPort(),
+  magicTap: null,
 });
 
 const createIosAdapters = reportError => ({
@@ -45,6 +47,7 @@ const createIosAdapters = reportError => ({
   backgroundPtt: null,
   foregroundService: null,
   serialPort: null,
+  magicTap,
 });
 
 export function createPhonePlatform({firebase, sentryDsn, googleMapsApiKey}) {

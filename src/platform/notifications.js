@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import notifee, {
   AlarmType,
   AndroidImportance,
@@ -9,6 +10,7 @@ import EventEmitter from 'eventemitter3';
 import {checkNotifications, openSettings} from 'react-native-permissions';
 import {requestNotificationPermission} from './permissions';
 
+const ANDROID_13_API_LEVEL = 33;
 const CHANNEL = {
   id: 'reminders',
   name: 'Net reminders',
@@ -61,7 +63,8 @@ async function replaceScheduled(notifications) {
 
 export function createNotifications(reportError) {
   const emitter = new EventEmitter();
-  let hasRequestedPermission = false;
+  let canPrompt =
+    Platform.OS === 'ios' || Platform.Version >= ANDROID_13_API_LEVEL;
   let lastOpenedId = null;
   let undeliveredData = null;
 
@@ -92,9 +95,7 @@ export function createNotifications(reportError) {
       return 'granted';
     }
     // Android gives 'denied' both before the first request and after a refusal.
-    return status === 'denied' && !hasRequestedPermission
-      ? 'undetermined'
-      : 'denied';
+    return status === 'denied' && canPrompt ? 'undetermined' : 'denied';
   }
 
   notifee.onForegroundEvent(handleEvent);
@@ -111,7 +112,7 @@ export function createNotifications(reportError) {
 
     async requestPermission() {
       await requestNotificationPermission();
-      hasRequestedPermission = true;
+      canPrompt = false;
     },
 
     onOpen(listener) {

@@ -18,22 +18,33 @@ export function createSessionController({driver, playback, reportError}) {
   const runTask = task => enqueueTask(task).catch(reportError);
   const updateRoutes = () => routeSelector.updateRoutes(isActive);
 
+  async function interruptSession() {
+    isActive = false;
+    isInterrupted.setValue(true);
+    await playback.suspend();
+  }
+
   async function startSession() {
     if (isActive || holders.size === 0) {
       return;
     }
     if (!(await driver.activate())) {
-      isInterrupted.setValue(true);
+      await interruptSession();
       return;
     }
+    isActive = true;
     routeSelector.resetAppliedRoute();
     // Audio on the wrong route is better than none.
-    await routeSelector.updateRoutes(true).catch(reportError);
+    await updateRoutes().catch(reportError);
     if (isInterrupted.getValue()) {
       playback.clearStreams();
     }
-    await playback.resume();
-    isActive = true;
+    try {
+      await playback.resume();
+    } catch (error) {
+      await interruptSession();
+      throw error;
+    }
     isInterrupted.setValue(false);
   }
 
@@ -48,17 +59,17 @@ export function createSessionController({driver, playback, reportError}) {
     await updateRoutes();
   }
 
-  async function suspendSession() {
-    if (isActive) {
-      isActive = false;
-      isInterrupted.setValue(true);
-      await playback.suspend();
+  async function handleInterruption(hasBegun) {
+    if (!hasBegun) {
+      await startSession();
+    } else if (isActive) {
+      await interruptSession();
     }
   }
 
   driver.onRoutesChange(() => runTask(updateRoutes));
   driver.onInterruption(hasBegun =>
-    runTask(hasBegun ? suspendSession : startSession),
+    runTask(() => handleInterruption(hasBegun)),
   );
   // Neither system reports an end when another app's playback took the session.
   AppState.addEventListener(
