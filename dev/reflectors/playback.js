@@ -5,8 +5,16 @@ import {startFrameClock} from '../startFrameClock';
 
 export const FRAME_MS = 20;
 
+const clipsByCallsign = new Map();
+
 export function readClip(callsign) {
-  return readWavFile(path.join(__dirname, 'clips', `${callsign}.wav`));
+  if (!clipsByCallsign.has(callsign)) {
+    clipsByCallsign.set(
+      callsign,
+      readWavFile(path.join(__dirname, 'clips', `${callsign}.wav`)),
+    );
+  }
+  return clipsByCallsign.get(callsign).slice();
 }
 
 /** Encodes a frame at a time, so that no other stream is held up. */

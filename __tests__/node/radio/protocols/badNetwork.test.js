@@ -1,10 +1,23 @@
 import {LOCAL_SERVERS} from '../../../../dev/reflectors/localServers';
+import {getNetwork} from '../../../../src/radio/networks';
 import {measureSpeechPath} from '../../../helpers/radio/measureSpeechPath';
 import {installFakeTimers} from '../../../helpers/radio/fakeTime';
 
 installFakeTimers();
 
 const BAD_LINK = {lossRatio: 0.05, jitterMs: 60};
+
+const cleanStoiByCodec = new Map();
+
+/** On a clean link the score depends only on the codec, so networks share it. */
+async function getCleanStoi(target) {
+  const {codecId} = getNetwork(target.network);
+  if (!cleanStoiByCodec.has(codecId)) {
+    const {meanStoi} = await measureSpeechPath({target, clipCount: 7});
+    cleanStoiByCodec.set(codecId, meanStoi);
+  }
+  return cleanStoiByCodec.get(codecId);
+}
 
 describe.each(LOCAL_SERVERS)(
   '$network $quietTargetId',
@@ -23,14 +36,14 @@ describe.each(LOCAL_SERVERS)(
     });
 
     test('loses at most 0.08 STOI to 5% loss and 60 ms of jitter', async () => {
-      const clean = await measureSpeechPath({target, clipCount: 7});
+      const cleanStoi = await getCleanStoi(target);
       const impaired = await measureSpeechPath({
         target,
         clipCount: 7,
         ...BAD_LINK,
       });
 
-      expect(clean.meanStoi - impaired.meanStoi).toBeLessThanOrEqual(0.08);
+      expect(cleanStoi - impaired.meanStoi).toBeLessThanOrEqual(0.08);
     });
   },
 );

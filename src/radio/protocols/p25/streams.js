@@ -15,8 +15,6 @@ const CODEC_ID = 'imbe';
 /** Records name no stream: the reflector relays one talker at a time. */
 const STREAM_KEY = 'call';
 
-const describeStream = () => ({codecId: CODEC_ID, talker: {}});
-
 /** Turns the frames of one transmission by `talker.dmrId` into packets for `send`. */
 export function createStreamWriter({talker, talkgroup, send}) {
   let recordIndex = 0;
@@ -52,15 +50,34 @@ export function createStreamReader(listener) {
     latePacketWindowMs: REUSED_KEY_WINDOW_MS,
   });
 
+  let talkerId = null;
+
+  function describeStream() {
+    talkerId = null;
+    return {codecId: CODEC_ID, talker: {}};
+  }
+
+  function handleRecord({recordIndex, sourceId, frame}) {
+    // Another source means that the previous call lost its terminator.
+    if (sourceId && talkerId && sourceId !== talkerId) {
+      tracker.close();
+    }
+    if (!tracker.acceptPacket(STREAM_KEY, describeStream)) {
+      return;
+    }
+    if (sourceId) {
+      talkerId = sourceId;
+      listener.onTalker({dmrId: sourceId});
+    }
+    tracker.addFrames(recordIndex, [frame]);
+  }
+
   function handlePacket(packet) {
     const record = parseVoiceRecord(packet);
-    if (packet[0] === PacketType.TERMINATOR) {
+    if (record) {
+      handleRecord(record);
+    } else if (packet[0] === PacketType.TERMINATOR) {
       tracker.handleTerminator(STREAM_KEY);
-    } else if (record && tracker.acceptPacket(STREAM_KEY, describeStream)) {
-      if (record.sourceId) {
-        listener.onTalker({dmrId: record.sourceId});
-      }
-      tracker.addFrames(record.recordIndex, [record.frame]);
     }
   }
 

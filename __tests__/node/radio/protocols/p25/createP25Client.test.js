@@ -1,5 +1,8 @@
 import {getSilenceFrame} from '../../../../../src/radio/codecs';
-import {createStreamReader} from '../../../../../src/radio/protocols/p25/streams';
+import {
+  createStreamReader,
+  createStreamWriter,
+} from '../../../../../src/radio/protocols/p25/streams';
 import {
   describeWholeStream,
   isListener,
@@ -11,6 +14,7 @@ import {
   readStreams,
   replayToClient,
   toHex,
+  writeStream,
 } from '../../../../helpers/radio/captures';
 import {installFakeTimers} from '../../../../helpers/radio/fakeTime';
 
@@ -65,3 +69,17 @@ test.each([
     ]);
   },
 );
+
+test('starts a stream for the next talker when a terminator was lost', () => {
+  const packets = [2340001, 5050001].flatMap(dmrId =>
+    writeStream(
+      send => createStreamWriter({talker: {dmrId}, talkgroup: 10200, send}),
+      expected.voiceFrames,
+    ).slice(0, -1),
+  );
+
+  expect(readStreams(createStreamReader, packets)).toMatchObject([
+    {talker: {dmrId: 2340001}},
+    {talker: {dmrId: 5050001}},
+  ]);
+});
