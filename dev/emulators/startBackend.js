@@ -1,7 +1,19 @@
 import {startFakeApis} from '../apis/startFakeApis';
 import {assertPortsAvailable} from '../assertPortsAvailable';
-import {LOOPBACK_HOST} from './constants';
+import {FIREBASE_CONFIG, LOOPBACK_HOST} from './constants';
 import {startEmulators} from './startEmulators';
+
+/**
+ * The emulator spawns a process for each call that arrives during a function's
+ * cold start, and every client calls listNets as it opens.
+ */
+async function warmUpListNets({host, ports}) {
+  const response = await fetch(
+    `http://${host}:${ports.functions}/${FIREBASE_CONFIG.projectId}/us-central1/listNets`,
+    {method: 'OPTIONS'},
+  );
+  await response.text();
+}
 
 /** Starts the emulators, with fake APIs in place of every external service. */
 export async function startBackend({ports, host = LOOPBACK_HOST}) {
@@ -13,6 +25,7 @@ export async function startBackend({ports, host = LOOPBACK_HOST}) {
       ports,
       environment: apis.environment,
     });
+    await warmUpListNets({host, ports});
     let stopping = null;
     return {
       logPath: emulators.logPath,

@@ -1,4 +1,3 @@
-import {getDefaultPort} from '../../radio/networks';
 import {CodedError} from '../../utils/CodedError';
 import {parseServerAddress} from '../../utils/serverAddress';
 import {compareBy} from '../compareBy';
@@ -20,7 +19,7 @@ export function createEndpointResolver({
 }) {
   const applyNamingRule = target => ({host: networkHosts.getHost(target)});
   const parseServer = (server, target) =>
-    parseServerAddress(server, getDefaultPort(target));
+    parseServerAddress(server, networkHosts.getPort(target));
 
   function findListedRow({network, targetId}) {
     const listedId = getListedId(targetId);
