@@ -108,7 +108,10 @@ module.exports = [
     files: ['desktop/browser/**', 'dev/**'],
     languageOptions: {globals: {...globals.browser, ...globals.audioWorklet}},
   },
-  {files: ['__tests__/**'], languageOptions: {globals: globals.jest}},
+  {
+    files: ['__tests__/**', 'bench/renders/**'],
+    languageOptions: {globals: globals.jest},
+  },
 
   restrictUiImports(['src/App.js', 'src/navigation/**'], []),
   restrictUiImports(['src/screens/**'], [NAVIGATORS]),

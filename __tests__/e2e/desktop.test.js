@@ -98,7 +98,7 @@ async function searchInTab(tabKey, text) {
 test('every job is done by keyboard alone, and the data is there after a restart', async () => {
   await searchInTab('Alt+2', 'M17-M17');
   await app.activateControl('radio', 'M17', 'Space');
-  await app.activateControl('button', /^M17 Project/);
+  await app.activateControl('button', /^M17-M17 M17 Project/);
   await app.activateControl('radio', 'Q', 'Space');
   await app.activateControl('button', 'Connect');
   await holdSpaceToTalk();
@@ -112,7 +112,7 @@ test('every job is done by keyboard alone, and the data is there after a restart
   await app.activateControl('button', 'Add contact');
   await app.typeInto('Callsign', 'VK2XYZ');
   await app.activateControl('button', 'Save contact');
-  await app.waitForButton(/^V K 2 X Y Z/);
+  await app.waitForButton(/^VK2XYZ/);
 
   await searchInTab('Alt+4', 'Test Net');
   await app.activateControl('button', 'Remind me of Test Net');
@@ -125,7 +125,7 @@ test('every job is done by keyboard alone, and the data is there after a restart
     unreachablePort: ports.firestore,
   });
   await expect(
-    app.getByRole('button', /^Connect to /).getByText('Quiet room'),
+    app.getByRole('button', /Quiet room|Valley Hub/).getByText('Quiet room'),
   ).toAppear();
   await app.pressKey('Alt+5');
   await expect(app.getByText('VK2XYZ')).toAppear();
@@ -134,7 +134,7 @@ test('every job is done by keyboard alone, and the data is there after a restart
 });
 
 test('closing the window in mid-transmission unlinks from the reflector', async () => {
-  await app.activateControl('button', /^Connect to Quiet room/);
+  await app.activateControl('button', /Quiet room/);
   await app.pressKey('Escape');
   await holdSpaceToTalk();
 

@@ -1,7 +1,9 @@
-import {LOCAL_SERVERS} from '../../dev/reflectors/localServers';
+import {
+  findLocalServer,
+  LOCAL_SERVERS,
+} from '../../dev/reflectors/localServers';
 import {addCredentials} from '../../dev/seed/sampleData';
-import {getPorts} from '../../dev/ports';
-import {createLogin} from '../../dev/preview/createLogin';
+
 import {SAMPLE_RATE} from '../../src/radio/constants';
 import {getNetwork, NETWORKS} from '../../src/radio/networks';
 import {installPreviewRig} from '../helpers/e2e/installPreviewRig';
@@ -10,14 +12,23 @@ import {recordPageOutput, scoreSpeech} from '../helpers/e2e/pageAudio';
 // Noise and other speech score below 0.4.
 const MIN_SPEECH_SCORE = 0.6;
 
-const rig = installPreviewRig();
-let login;
+const rig = installPreviewRig({sharesDevices: true});
+let app;
+
+async function addQuietServers(services, options) {
+  await addCredentials(services, options);
+  const nodeServer = services.servers.list.getValue().find(({node}) => node);
+  await services.servers.save({
+    ...nodeServer,
+    node: findLocalServer(nodeServer).quietTargetId,
+  });
+}
 
 beforeAll(async () => {
-  login = await createLogin({ports: getPorts(), populate: addCredentials});
+  app = await rig.openSignedInDevice({populate: addQuietServers});
 });
 
-async function connectFromDirectory(app, {network, targetId}) {
+async function connectFromDirectory({network, targetId}) {
   const [listedId, module] = targetId.split(' ');
   await app.openDirectory(network);
   await app.searchFor(listedId);
@@ -26,6 +37,7 @@ async function connectFromDirectory(app, {network, targetId}) {
     await app.chooseOption(module);
   }
   await app.pressButton('Connect');
+  await app.waitForText(/^(No one heard yet|Listening)$/);
   await app.waitForText('Hold to talk');
 }
 
@@ -52,11 +64,10 @@ test.each(LOCAL_SERVERS)(
   async ({network, quietTargetId}) => {
     const target = {network, targetId: quietTargetId};
     const {shownTalker, heardTalker} = getExpectedIdentities(target);
-    const [app, station] = await Promise.all([
-      rig.openSignedInDevice({login}),
+    const [station] = await Promise.all([
       rig.addRemoteStation({target}),
+      connectFromDirectory(target),
     ]);
-    await connectFromDirectory(app, target);
     const waitForSamples = await recordPageOutput(app.page);
 
     await station.startTalking();

@@ -26,7 +26,7 @@ export async function tourConnect({openSignedInDevice, addRemoteStation}) {
   await app.showScene('audio-test');
   await app.pressButton('Back');
 
-  await app.pressButton(/^Connect to M17 Project/);
+  await app.pressButton(/M17 Project/);
   await app.waitForText('Hold to talk');
   await app.pressButton('Record');
   const station = await addRemoteStation({target: QUIET_TARGET});
@@ -44,7 +44,7 @@ export async function tourConnect({openSignedInDevice, addRemoteStation}) {
   await app.showScene('audio-route');
   await app.pressButton('Close');
   await app.pressButton('Disconnect');
-  await app.pressButton(/^Connect to Valley Hub/);
+  await app.pressButton(/Valley Hub/);
   await app.pressButton('Keypad');
   await app.showScene('keypad');
   await app.pressButton('Close');

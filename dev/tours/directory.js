@@ -17,7 +17,7 @@ export async function tourDirectory({openSignedInDevice}) {
   await app.showScene('long-favorite');
   await app.pressButton('Reorder favorites');
   await app.showScene('favorites');
-  await app.pressButton(/^Connect to M17 Project/);
+  await app.pressButton(/M17 Project/);
 
   await app.openDirectory('ASL');
   await app.waitForText(/last updated/);
@@ -34,7 +34,7 @@ export async function tourDirectory({openSignedInDevice}) {
 
   await app.openDirectory('M17');
   await app.searchFor('M17-M17');
-  await app.pressButton(/^M17 Project/);
+  await app.pressButton(/^M17-M17 M17 Project/);
   await app.showScene('details');
   await app.pressButton('Back');
   await app.pressButton('Clear search');

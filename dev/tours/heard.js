@@ -22,7 +22,7 @@ export async function tourHeard({openSignedInDevice, addRemoteStation}) {
     await remoteStation.stopTalking();
   }
   await app.showScene('list');
-  await app.pressButton(/^G 0 X Y Z, /);
+  await app.pressButton(/^G0XYZ/);
   await app.waitForText('Grid square');
   await app.showScene('lookup');
   await app.pressButton('Back');

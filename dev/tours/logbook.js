@@ -8,7 +8,7 @@ export async function tourLogbook({openSignedInDevice}) {
   await app.openTab('Logbook');
   await app.waitForText('Synced');
   await app.showScene('list');
-  await app.pressButton(/^Awards/);
+  await app.pressButton(/awards earned/);
   await app.showScene('awards');
   await app.pressButton('Back');
 

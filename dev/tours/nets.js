@@ -42,7 +42,7 @@ export async function tourNets({openSignedInDevice}) {
   await app.pressButton('Remind me of Evening Tech Net');
   await app.showScene('reminder');
   await app.pressButton('Set reminder');
-  await app.pressButton(/^Evening Tech Net, /);
+  await app.pressButton(/\d Evening Tech Net/);
   await app.waitForText(/^Notifications are off/);
   await app.showScene('details-notifications-denied');
   await app.pressButton('Edit net');
@@ -56,10 +56,10 @@ export async function tourNets({openSignedInDevice}) {
   await app.pressButton('Plan a net');
   await app.showScene('picker');
   await app.searchFor('coast round');
-  await app.pressButton(/^Coast Roundtable/);
+  await app.pressButton(/Coast Roundtable/);
   await app.fillField('Notes', 'Ask about antennas for a small garden.');
   await app.showScene('plan');
   await app.pressButton('Save plan');
-  await app.waitForButton(/^Coast Roundtable/);
+  await app.waitForButton(/Coast Roundtable/);
   await app.showScene('plans');
 }

@@ -1,7 +1,7 @@
 import {addCredentials} from '../seed/sampleData';
 
 const SCREEN_ROWS = {
-  station: /^Callsign and licence/,
+  station: /^N0CALL/,
   login: /^BrandMeister/,
   ptt: 'Push-to-talk',
   qrz: /^QRZ Logbook/,

@@ -1,12 +1,16 @@
+import {useEffect} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
   Pressable,
   ScrollView,
   StyleSheet,
-  View,
 } from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsWideLayout} from '../hooks/useIsWideLayout';
 import {useStyles} from '../hooks/useStyles';
@@ -15,12 +19,19 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 import Row from './Row';
 
+const ENTRANCE_OFFSET = 48;
+const ENTRANCE_ANIMATION = {duration: 160};
+
 /** A modal sheet, open for as long as it is mounted. */
 const Sheet = ({title, onClose, children}) => {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
-  const isMotionReduced = useReducedMotion();
+  const offset = useSharedValue(ENTRANCE_OFFSET);
+  const entranceStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: offset.get()}],
+  }));
+  useEffect(() => offset.set(withTiming(0, ENTRANCE_ANIMATION)), [offset]);
 
   return (
     <Modal
@@ -28,7 +39,7 @@ const Sheet = ({title, onClose, children}) => {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={isMotionReduced ? 'none' : 'fade'}
+
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}>
       <KeyboardAvoidingView
@@ -38,10 +49,11 @@ const Sheet = ({title, onClose, children}) => {
           isWideLayout && styles.centered,
           {paddingTop: insets.top + spacing.xl},
         ]}>
-        <View
+        <Animated.View
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
+            entranceStyle,
             isWideLayout ? styles.dialog : {paddingBottom: insets.bottom},
           ]}>
           <Row style={styles.header}>
@@ -64,7 +76,7 @@ const Sheet = ({title, onClose, children}) => {
             contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-        </View>
+        </Animated.View>
         <Pressable
           aria-hidden
           tabIndex={-1}

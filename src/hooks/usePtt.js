@@ -1,11 +1,12 @@
 import {useEffect, useRef} from 'react';
 import {useSelector} from 'react-redux';
+import {useIsScreenReaderEnabled} from '../context/ScreenReaderContext';
 import {useServices} from '../context/ServicesContext';
 import {describeConnectionState} from '../messages/connectionMessages';
 import {describeGateReason} from '../messages/gateMessages';
 import {ConnectionState, GateReason} from '../radio/constants';
 import {selectConnection} from '../store/connectionSlice';
-import {useObservable} from './useObservable';
+
 import {useDeviceSettings} from './useSettings';
 
 const PTT_SOURCE = 'screen';
@@ -63,10 +64,9 @@ function getAppearance(connection, isToggle) {
 
 /** The state of an on-screen PTT, and the props for its pressable element. */
 export function usePtt() {
-  const {radio, announcer} = useServices();
+  const {radio} = useServices();
   const [{isPttToggle}] = useDeviceSettings();
-  const isToggle =
-    useObservable(announcer.isScreenReaderEnabled) || isPttToggle;
+  const isToggle = useIsScreenReaderEnabled() || isPttToggle;
   const appearance = getAppearance(useSelector(selectConnection), isToggle);
   const isHeldRef = useRef(false);
 

@@ -34,7 +34,7 @@ export function describeTarget(target) {
 export function getSpokenTarget(target) {
   return joinSpokenParts(
     target.name,
-    getNetwork(target.network).label,
-    describeTargetId(target),
+    getNetwork(target.network).family,
+    describeTarget(target),
   );
 }

@@ -3,6 +3,7 @@ import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {Provider as StoreProvider} from 'react-redux';
 import ThemedRoot from '../components/ThemedRoot';
 import ToastProvider from '../components/ToastProvider';
+import {ScreenReaderContext} from '../context/ScreenReaderContext';
 import {ServicesProvider, useServices} from '../context/ServicesContext';
 import {useObservable} from '../hooks/useObservable';
 import {SIGNED_IN_SCREENS} from './screenTables';
@@ -23,6 +24,9 @@ const SessionNavigator = ({sessionServices}) => {
     [appServices, sessionServices],
   );
   const {theme} = useObservable(services.settings.values);
+  const isScreenReaderEnabled = useObservable(
+    services.announcer.isScreenReaderEnabled,
+  );
   const [queryClient] = useState(createQueryClient);
   useEffect(() => () => queryClient.clear(), [queryClient]);
 
@@ -31,9 +35,11 @@ const SessionNavigator = ({sessionServices}) => {
       <StoreProvider store={services.store}>
         <QueryClientProvider client={queryClient}>
           <ThemedRoot themeName={theme}>
-            <ToastProvider>
-              <StackNavigator screens={SIGNED_IN_SCREENS} />
-            </ToastProvider>
+            <ScreenReaderContext value={isScreenReaderEnabled}>
+              <ToastProvider>
+                <StackNavigator screens={SIGNED_IN_SCREENS} />
+              </ToastProvider>
+            </ScreenReaderContext>
           </ThemedRoot>
         </QueryClientProvider>
       </StoreProvider>

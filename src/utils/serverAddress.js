@@ -16,5 +16,5 @@ export function parseServerAddress(text, defaultPort) {
 }
 
 export function formatServerAddress({host, port}) {
-  return `${host}:${port}`;
+  return port ? `${host}:${port}` : host;
 }

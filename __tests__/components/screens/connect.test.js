@@ -14,7 +14,7 @@ import {getQuietTarget} from '../../helpers/app/startTestApp';
 
 async function transmitWithScreenReader() {
   const app = await renderConnectedApp();
-  act(() => app.platform.announcements.isScreenReaderEnabled.setValue(true));
+
   await pressButton('Push to talk');
   await advanceAppTime(1000);
   return app;
@@ -54,7 +54,7 @@ test('a missing password leads to the screen that asks for it', async () => {
 });
 
 test('PTT transmits while it is held', async () => {
-  const app = await renderConnectedApp();
+  const app = await renderConnectedApp({hasScreenReader: false});
   const ptt = await findByRole('button', 'Push to talk');
 
   fireEvent(ptt, 'pressIn');
@@ -100,7 +100,7 @@ test('the magic tap never starts a transmission', async () => {
 });
 
 test('the talker bar unkeys if it disappears in mid-press', async () => {
-  const app = await renderConnectedApp();
+  const app = await renderConnectedApp({hasScreenReader: false});
   await openTab('Heard');
   fireEvent(await findByRole('button', 'Push to talk'), 'pressIn');
 

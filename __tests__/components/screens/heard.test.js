@@ -41,7 +41,7 @@ test('net control logs the checked stations in one action', async () => {
   const {getContacts} = await renderAfterHearing(['G0XYZ', 'VK2XYZ', 'DL0XYZ']);
   await openTab('Heard');
   await pressButton('Log check-ins');
-  await pressControl('checkbox', 'VK2XYZ');
+  await pressControl('checkbox', /^VK2XYZ/);
 
   await pressButton('Log 2 stations');
   await screen.findByText('Logged 2 stations');

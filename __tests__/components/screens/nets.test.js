@@ -89,10 +89,7 @@ test('the user’s own net is listed with its target in canonical form', async (
   await pressButton('Save');
 
   expect(
-    await findByRole(
-      'button',
-      'Tech Talk, AllStarLink, Node 1999, Monday 20:00',
-    ),
+    await findByRole('button', 'Tech Talk, AllStar, Node 1999, Monday 20:00'),
   ).toBeOnTheScreen();
 });
 

@@ -11,17 +11,14 @@ const RECORD_NOTIFICATIONS_SCRIPT = `{
   };
 }`;
 
+const FAVORITE_NAME_PATTERN = /Alpha|Bravo|Charlie/;
+
 const rig = installPreviewRig();
 
 async function getFavoriteNames(app) {
-  await app
-    .getAllByRole('button', /^Connect to /)
-    .nth(2)
-    .waitFor();
-  const texts = await app
-    .getAllByRole('button', /^Connect to /)
-    .allTextContents();
-  return texts.map(text => /Alpha|Bravo|Charlie/.exec(text)[0]);
+  const tiles = app.getAllByRole('button', FAVORITE_NAME_PATTERN);
+  await tiles.nth(2).waitFor();
+  return tiles.getByText(FAVORITE_NAME_PATTERN).allTextContents();
 }
 
 async function addFavorites({favorites}) {
@@ -63,7 +60,7 @@ test('acceptance check 4: a favorite dragged to the top stays there after a rest
   await app.page.mouse.move(40, 100, {steps: 10});
   await app.page.mouse.up();
   await secondApp
-    .getByRole('button', /^Connect to /)
+    .getByRole('button', FAVORITE_NAME_PATTERN)
     .getByText('Charlie')
     .waitFor();
   await app.page.reload();
@@ -97,7 +94,7 @@ test('acceptance check 9: a reminder fires 10 minutes before a net that starts i
   await app.pressButton('Remind me of Test Net');
   await app.chooseOption('10 min');
   await app.pressButton('Set reminder');
-  await app.waitForButton('Reminder for Test Net, 10 minutes before');
+  await app.waitForButton('Reminder for Test Net, 10 min before');
 
   await app.page.clock.pauseAt(start.clone().subtract(602, 'seconds').toDate());
   expect(await app.page.evaluate('shownTitles')).toEqual([]);

@@ -21,7 +21,7 @@ async function addContact() {
   await app.pressButton('Add contact');
   await app.fillField('Callsign', 'W0XYZ');
   await app.pressButton('Save contact');
-  await app.waitForButton(/^W 0 X Y Z/);
+  await app.waitForButton(/^W0XYZ/);
 }
 
 async function uploadWithKey(key) {
@@ -80,7 +80,7 @@ test('acceptance check 10: the first contact earns a badge, which is announced',
   await expect(
     app.getByRole('log').getByText(/earned: First contact/),
   ).toAppear();
-  await app.pressButton(/^Awards/);
+  await app.pressButton(/awards earned/);
   await expect(
     app.getByRole('group', 'First contact badge, earned'),
   ).toAppear();

@@ -27,8 +27,13 @@ export async function fillField(label, text) {
 }
 
 /** Renders the whole app. `prepare(app)` runs first; the other options are those of startTestApp. */
-export async function renderApp({prepare, ...options} = {}) {
+export async function renderApp({
+  prepare,
+  hasScreenReader = true,
+  ...options
+} = {}) {
   const app = await startTestApp(options);
+  app.platform.announcements.isScreenReaderEnabled.setValue(hasScreenReader);
   await prepare?.(app);
   render(<App services={app.services} />);
   await advanceAppTime(0);

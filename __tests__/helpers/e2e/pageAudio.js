@@ -5,10 +5,10 @@ import {computeStoi, estimateDelay} from '../stoi';
 // A string, because Babel's helpers do not exist in the page.
 const RECORD_OUTPUT_SCRIPT = `{
   window.playedSamples = [];
-  const {start} = AudioBufferSourceNode.prototype;
+  window.startSource ??= AudioBufferSourceNode.prototype.start;
   AudioBufferSourceNode.prototype.start = function (time) {
     playedSamples.push(...this.buffer.getChannelData(0).map(sample => sample * 32768));
-    start.call(this, time);
+    startSource.call(this, time);
   };
   undefined;
 }`;

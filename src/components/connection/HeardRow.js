@@ -32,7 +32,7 @@ const HeardRow = ({entry}) => {
 
   return (
     <PressableRow
-      aria-label={joinSpokenParts(
+      spokenLabel={joinSpokenParts(
         spellCallsign(stationLabel),
         name,
         country,

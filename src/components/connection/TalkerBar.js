@@ -41,7 +41,7 @@ const ActiveTalkerBar = ({target}) => {
         tone={connection.state === ConnectionState.CONNECTED ? 'border' : tone}
         style={styles.bar}>
         <Touchable
-          aria-label={joinSpokenParts(
+          spokenLabel={joinSpokenParts(
             label,
             stationLabel && spellCallsign(stationLabel),
             target.name,

@@ -1,3 +1,4 @@
+import {joinSpokenParts} from '../../utils/formatText';
 import CheckboxIcon from './CheckboxIcon';
 import PressableRow from './PressableRow';
 import RowLabel from './RowLabel';
@@ -5,7 +6,7 @@ import RowLabel from './RowLabel';
 const CheckboxRow = ({label, description, value, onChange}) => (
   <PressableRow
     role="checkbox"
-    aria-label={label}
+    aria-label={joinSpokenParts(label, description)}
     aria-checked={value}
     onPress={() => onChange(!value)}>
     <CheckboxIcon isChecked={value} />

@@ -16,7 +16,7 @@ const LinkRow = ({
   ...rowProps
 }) => (
   <PressableRow
-    aria-label={joinSpokenParts(label, value, description)}
+    aria-label={joinSpokenParts(label, description, value)}
     {...rowProps}>
     <RowLabel icon={icon} label={label} description={description} tone={tone} />
     {value ? (

@@ -24,7 +24,7 @@ const LiveNetCard = ({occurrence: {net, endsAt}, currentTime}) => {
   return (
     <Card tone="receive" style={styles.card}>
       <PressableRow
-        aria-label={joinSpokenParts(getSpokenTarget(net), statusText)}
+        spokenLabel={joinSpokenParts(getSpokenTarget(net), statusText)}
         onPress={() => navigation.navigate(Route.NET_DETAILS, {netId: net.id})}
         accessory={
           <Button

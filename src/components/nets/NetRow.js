@@ -19,7 +19,7 @@ const NetRow = ({
   const navigation = useNavigation();
   return (
     <PressableRow
-      aria-label={joinSpokenParts(
+      spokenLabel={joinSpokenParts(
         getSpokenTarget(net),
         moment(startsAt).format('dddd HH:mm'),
       )}

@@ -19,7 +19,7 @@ const ReminderButton = ({net}) => {
       <Touchable
         aria-label={
           leadMin
-            ? `Reminder for ${net.name}, ${leadMin} minutes before`
+            ? `Reminder for ${net.name}, ${leadMin} min before`
             : `Remind me of ${net.name}`
         }
         onPress={sheet.open}

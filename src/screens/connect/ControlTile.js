@@ -6,7 +6,7 @@ import {useTheme} from '../../context/ThemeContext';
 import {radii, spacing} from '../../theme/spacing';
 import {FIXED_SIZE_FONT_SCALE} from '../../theme/typography';
 
-/** `activeTone` colors a tile that is switched on; `children` replace its caption. */
+/** `activeTone` colors a tile that is switched on; `children` follow its caption. */
 const ControlTile = ({
   icon,
   label,
@@ -19,7 +19,6 @@ const ControlTile = ({
 
   return (
     <Touchable
-      aria-label={label}
       style={[
         styles.tile,
         {
@@ -29,15 +28,15 @@ const ControlTile = ({
       ]}
       {...touchableProps}>
       <Icon name={icon} size={24} tone={tone} />
-      {children ?? (
-        <AppText
-          variant="captionStrong"
-          tone={tone}
-          numberOfLines={1}
-          maxFontSizeMultiplier={FIXED_SIZE_FONT_SCALE}>
-          {label}
-        </AppText>
-      )}
+
+      <AppText
+        variant="captionStrong"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={FIXED_SIZE_FONT_SCALE}>
+        {label}
+        {children}
+      </AppText>
     </Touchable>
   );
 };

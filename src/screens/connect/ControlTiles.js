@@ -78,9 +78,11 @@ const RecordTile = ({target}) => {
   return (
     <ControlTile
       icon="record-circle-outline"
-      label="Stop recording"
+      label="Stop"
+      spokenLabel="Stop recording"
       activeTone="error"
       onPress={() => recorder.stop().then(confirmRecording, showError)}>
+      {' '}
       <ElapsedTime startedAt={startedAt} variant="captionStrong" tone="error" />
     </ControlTile>
   );

@@ -23,7 +23,7 @@ const FavoriteTile = ({favorite, isActive}) => {
   return (
     <View style={styles.cell}>
       <Touchable
-        aria-label={`${isActive ? 'Connected' : 'Connect'} to ${getSpokenTarget(favorite)}`}
+        spokenLabel={`${isActive ? 'Connected' : 'Connect'} to ${getSpokenTarget(favorite)}`}
         onPress={() => radio.connect(favorite)}
         style={[styles.tile, isActive && styles.activeTile]}>
         <View style={styles.badge}>

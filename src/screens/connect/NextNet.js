@@ -40,7 +40,7 @@ const NextNet = () => {
       ) : (
         <ListGroup>
           <PressableRow
-            aria-label={joinSpokenParts(net.name, startText)}
+            spokenLabel={joinSpokenParts(net.name, startText)}
             onPress={() =>
               navigation.navigate(Route.NET_DETAILS, {netId: net.id})
             }

@@ -70,7 +70,11 @@ const PttButton = ({ptt, ringSize}) => {
           />
         )}
       </View>
-      <PttSurface ptt={ptt} size={ringSize - RING_MARGIN}>
+      <PttSurface ptt={ptt} size={ringSize - RING_MARGIN} />
+      {/* The face shows the state; it lies over the button so that the button's name stays constant. */}
+      <View
+        aria-hidden
+        style={[StyleSheet.absoluteFill, styles.container, styles.face]}>
         <Icon name={ptt.icon} size={ringSize * ICON_SCALE} tone={ptt.tone} />
         {transmission ? (
           <Countdown transmission={transmission} tone={ptt.tone} />
@@ -79,13 +83,14 @@ const PttButton = ({ptt, ringSize}) => {
             {ptt.label}
           </ButtonText>
         )}
-      </PttSurface>
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   container: {alignItems: 'center', justifyContent: 'center'},
+  face: {padding: RING_MARGIN / 2, pointerEvents: 'none'},
   label: {marginTop: spacing.xs, paddingHorizontal: spacing.md},
 });
 

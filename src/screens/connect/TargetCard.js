@@ -9,18 +9,22 @@ import {useServices} from '../../context/ServicesContext';
 import {getSpokenTarget} from '../../messages/targetMessages';
 import {Route} from '../../navigation/constants';
 import {selectConnection} from '../../store/connectionSlice';
+import {joinSpokenParts} from '../../utils/formatText';
 
 const selectIsFullDuplex = state => selectConnection(state).isFullDuplex;
 
 const TargetCard = ({target}) => {
   const navigation = useNavigation();
   const {radio} = useServices();
-  const isFullDuplex = useSelector(selectIsFullDuplex);
+  const duplexText = useSelector(selectIsFullDuplex) && 'full duplex';
 
   return (
     <ListGroup>
       <PressableRow
-        aria-label={`Details of ${getSpokenTarget(target)}`}
+        aria-label={joinSpokenParts(
+          `Details of ${getSpokenTarget(target)}`,
+          duplexText,
+        )}
         onPress={() => navigation.navigate(Route.TARGET_DETAILS, {row: target})}
         accessory={
           <>
@@ -37,7 +41,7 @@ const TargetCard = ({target}) => {
         <TargetSummary
           target={target}
           titleVariant="heading"
-          suffix={isFullDuplex && 'full duplex'}
+          suffix={duplexText}
         />
       </PressableRow>
     </ListGroup>

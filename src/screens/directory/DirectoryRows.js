@@ -22,7 +22,7 @@ const DirectoryRow = memo(({row}) => {
 
   return (
     <PressableRow
-      aria-label={joinSpokenParts(
+      spokenLabel={joinSpokenParts(
         name,
         !isNamedById && targetId,
         description,

@@ -70,7 +70,7 @@ const ContactRow = ({contact, isSelected, ...rowProps}) => {
     <PressableRow
       role={isSelectable ? 'checkbox' : 'button'}
       aria-checked={isSelected}
-      aria-label={joinSpokenParts(
+      spokenLabel={joinSpokenParts(
         spellCallsign(callsign),
         mode,
         details,

@@ -47,7 +47,7 @@ const LogbookTotals = ({totals}) => {
         </View>
       ))}
       <Touchable
-        aria-label={`Awards, ${earnedCount} earned`}
+        aria-label={`${earnedCount} awards earned`}
         onPress={() => navigation.navigate(Route.AWARDS)}
         style={styles.cell}>
         <Figure label="Awards ›" value={earnedCount} tone="warning" />

@@ -18,7 +18,7 @@ const StationRow = ({marker, isSelected, onSelect}) => {
 
   return (
     <PressableRow
-      aria-label={joinSpokenParts(
+      spokenLabel={joinSpokenParts(
         spellCallsign(callsign),
         description,
         targetId,

@@ -25,7 +25,7 @@ const DayStrip = ({currentTime, dayOffset, onChange}) => {
           <Touchable
             key={offset}
             role="radio"
-            aria-label={day.format('dddd D MMMM')}
+            spokenLabel={day.format('dddd D MMMM')}
             aria-checked={isSelected}
             onPress={() => onChange(offset)}
             style={[styles.day, isSelected && styles.selectedDay]}>

@@ -39,7 +39,7 @@ const WeekdaysField = ({control}) => {
             key={label}
             role="checkbox"
             label={label}
-            aria-label={moment.weekdays(weekday)}
+
             aria-checked={field.value.includes(weekday)}
             isSelected={field.value.includes(weekday)}
             onPress={() => toggleWeekday(weekday)}

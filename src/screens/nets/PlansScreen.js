@@ -22,7 +22,7 @@ const PlanRow = ({plan: {net, date, startsAt, notes}, onPress}) => {
 
   return (
     <PressableRow
-      aria-label={joinSpokenParts(title, dateText, notes)}
+      spokenLabel={joinSpokenParts(title, dateText, notes)}
       onPress={onPress}>
       <Column isFlexible gap="xs">
         <AppText variant="sectionLabel" tone="accent">

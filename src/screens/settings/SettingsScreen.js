@@ -32,7 +32,7 @@ const StationRow = () => {
   return (
     <ListGroup>
       <PressableRow
-        aria-label={joinSpokenParts(
+        spokenLabel={joinSpokenParts(
           'Callsign and licence',
           callsign && spellCallsign(callsign),
           summary,
