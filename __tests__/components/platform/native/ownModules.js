@@ -10,7 +10,7 @@ const SYNTAXES = {
     directory: 'android/app/src/main/java',
     extension: '.kt',
     namePattern: /const val NAME = "(\w+)"/,
-    methodPattern: /@ReactMethod.*\n\s*fun (\w+)\((.*?)\)/g,
+    methodPattern: /@ReactMethod.*\n\s*fun (\w+)\(([^)]*)\)/g,
     parameterPattern: /: (?!Promise)/g,
   },
   ios: {
