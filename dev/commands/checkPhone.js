@@ -2,6 +2,7 @@
 
 import {spawnSync} from 'node:child_process';
 import fs from 'node:fs';
+import os from 'node:os';
 import path from 'node:path';
 import {dependencies} from '../../package.json';
 import projectConfig from '../../react-native.config';
@@ -102,6 +103,8 @@ function checkReleaseBundle(platform) {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    // Metro's default leaves one of two cores idle.
+    `--max-workers=${os.availableParallelism()}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   );
@@ -111,6 +114,8 @@ function checkReleaseBundle(platform) {
   runProgram(HERMESC_PATH, [
     '-w',
     '-O',
+    // As in both release builds, this keeps debug information out of the bytecode.
+    '-output-source-map',
     '-emit-binary',
     '-out',
     bytecodePath,

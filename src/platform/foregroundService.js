@@ -9,18 +9,33 @@ const runUntilServiceStops = () => new Promise(() => {});
 
 export function createForegroundService(reportError) {
   const {OverlinkConnectionService} = NativeModules;
+  let notification = null;
   let permissionRequest = null;
   AppRegistry.registerHeadlessTask(TASK_NAME, () => runUntilServiceStops);
 
-  return {
-    show({title, text, usesMicrophone}) {
+  function postNotification() {
+    if (notification) {
+      const {title, text, usesMicrophone} = notification;
       OverlinkConnectionService.show(title, text, usesMicrophone).catch(
         reportError,
       );
-      // The service runs without this permission, but its notification stays hidden.
-      permissionRequest ??= requestNotificationPermission().catch(reportError);
+    }
+  }
+
+  return {
+    show(nextNotification) {
+      notification = nextNotification;
+      postNotification();
+      // The service runs without this permission, but a notification posted before it stays hidden.
+      permissionRequest ??= requestNotificationPermission().then(
+        postNotification,
+        reportError,
+      );
     },
-    hide: () => OverlinkConnectionService.hide(),
+    hide() {
+      notification = null;
+      OverlinkConnectionService.hide();
+    },
     onDisconnectRequest: listener =>
       onNativeEvent('OverlinkDisconnectRequested', listener),
   };

@@ -90,6 +90,25 @@ describe('the foreground service', () => {
     ).toHaveBeenCalledTimes(1);
   });
 
+  test('posts its notification again after the permission prompt', async () => {
+    foregroundService.show(NOTIFICATION);
+    await flushPromises();
+
+    expect(phone.native.OverlinkConnectionService.show).toHaveBeenCalledTimes(
+      2,
+    );
+  });
+
+  test('stays stopped if it is hidden during the permission prompt', async () => {
+    foregroundService.show(NOTIFICATION);
+    foregroundService.hide();
+    await flushPromises();
+
+    expect(phone.native.OverlinkConnectionService.show).toHaveBeenCalledTimes(
+      1,
+    );
+  });
+
   test('reports a tap on Disconnect', () => {
     const listener = jest.fn();
     foregroundService.onDisconnectRequest(listener);
