@@ -32,6 +32,7 @@ export function createDirectoryCache({platform, scheduler, directoryId}) {
         }
       }
     }
+    await index.prepareSearch(scheduler);
     return index;
   }
 

@@ -1,6 +1,10 @@
-import {createSearchKey} from '../../utils/search';
+import {createSearchKey, getSearchTerms} from '../../utils/search';
 import {DirectorySort} from '../constants';
+import {forEachBatch} from '../forEachBatch';
+import {splitIntoBatches} from '../splitIntoBatches';
 import {createRowFilter} from './createRowFilter';
+
+const ROWS_PER_FILTER = 2000;
 
 const hasActiveCount = row => row.activeCount !== undefined;
 
@@ -46,9 +50,31 @@ export function createDirectoryIndex(rowCount) {
 
     hasActivity: () => hasActivity,
 
+    /** Does in slices what the first search in each order would do in one step. */
+    async prepareSearch(scheduler) {
+      for (const sort of [DirectorySort.NAME, DirectorySort.ID]) {
+        const filters = [];
+        await forEachBatch(
+          getSortedRows(sort),
+          {batchSize: ROWS_PER_FILTER, scheduler},
+          rows => filters.push(createRowFilter(rows)),
+        );
+        filtersBySort[sort] = filters;
+      }
+    },
+
     search({query = '', sort = DirectorySort.NAME} = {}) {
-      filtersBySort[sort] ??= createRowFilter(getSortedRows(sort));
-      return filtersBySort[sort](query);
+      const terms = getSearchTerms(query);
+      if (terms.length === 0) {
+        return getSortedRows(sort);
+      }
+      filtersBySort[sort] ??= splitIntoBatches(
+        getSortedRows(sort),
+        ROWS_PER_FILTER,
+      ).map(createRowFilter);
+      return [].concat(
+        ...filtersBySort[sort].map(filterRows => filterRows(terms)),
+      );
     },
   };
 }

@@ -1,5 +1,3 @@
-import {getSearchTerms} from '../../utils/search';
-
 /** One search through `text` skips every row before the next occurrence of `term`. */
 function findMatches({text, offsets}, {indexes, rows}, term) {
   const matchingIndexes = [];
@@ -23,9 +21,9 @@ function findMatches({text, offsets}, {indexes, rows}, term) {
 }
 
 /**
- * Returns `filterRows(query)`, the equivalent of filterByQuery for a long list.
- * The keys are searched as one string, and the matches of the last query's words
- * are remembered, so a keystroke searches only for the word that changed.
+ * Returns `filterRows(terms)`, which keeps the `rows` whose `searchKey` contains
+ * every term. The keys are searched as one string, and the matches of the last
+ * terms are remembered, so a keystroke searches only for the term that changed.
  */
 export function createRowFilter(rows) {
   const searchKeys = [];
@@ -47,5 +45,5 @@ export function createRowFilter(rows) {
     return steps[stepIndex];
   }
 
-  return query => getSearchTerms(query).reduce(applyTerm, {indexes, rows}).rows;
+  return terms => terms.reduce(applyTerm, {indexes, rows}).rows;
 }

@@ -60,7 +60,7 @@ export function createLogbookService({collection, scheduler, getProfile}) {
     addContacts,
     search: index.search,
     getContactsBetween: index.getContactsBetween,
-    getContact: id => collection.get(id) ?? null,
+    getContact: id => (id && collection.get(id)) ?? null,
     getUnuploadedIds: () =>
       index
         .getContacts()
@@ -72,7 +72,7 @@ export function createLogbookService({collection, scheduler, getProfile}) {
 
     async save(input) {
       await load();
-      const previous = collection.get(input.id);
+      const previous = input.id && collection.get(input.id);
       const contact = previous
         ? applyContactEdit(previous, input, getProfile())
         : createContact(input, getProfile());

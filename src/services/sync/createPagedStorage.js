@@ -1,5 +1,6 @@
 import {splitIntoBatches} from '../splitIntoBatches';
 import {listKeys} from '../userStorage';
+import {createShardedMap} from './createShardedMap';
 
 const FORMAT_VERSION = 1;
 // In UTF-16 code units: at most 96 KB of UTF-8, far below Android's 2 MB row limit.
@@ -13,7 +14,7 @@ const PAGES_PER_READ = 16;
  */
 export function createPagedStorage({storage, keyPrefix, scheduler}) {
   const idsByPageIndex = [];
-  const pageIndexById = new Map();
+  const pageIndexById = createShardedMap();
 
   function setPageIds(pageIndex, ids) {
     idsByPageIndex[pageIndex] = ids;

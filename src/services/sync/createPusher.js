@@ -1,11 +1,11 @@
 import {ErrorCode, SyncState} from '../constants';
-import {splitIntoBatches} from '../splitIntoBatches';
 import {mergeRemoteRecords} from './mergeRemoteRecords';
 
 const BATCH_SIZE = 50;
 /** firestore.rules refuses an updatedAt that is further ahead. */
 export const MAX_CLOCK_SKEW_MS = 300_000;
 
+const isPending = record => record?.syncState === SyncState.PENDING;
 const isRejection = error =>
   error.code === ErrorCode.FORBIDDEN || error.code === ErrorCode.INVALID_INPUT;
 
@@ -19,23 +19,31 @@ export function createPusher({
   diagnosticLog,
   isConnected,
 }) {
-  const pendingIds = new Set();
+  // In order of editing, so that a batch touches few storage pages. An id can
+  // appear twice, or after its record was replaced by the server's.
+  let queuedIds = [];
+  let queueIndex = 0;
+  let pendingCount = 0;
   const rejectedIds = new Set();
 
   store.subscribe(changes => {
     for (const {previous, record} of changes) {
-      if (previous) {
-        pendingIds.delete(previous.id);
+      if (isPending(previous)) {
+        pendingCount -= 1;
         rejectedIds.delete(previous.id);
       }
-      if (record?.syncState === SyncState.PENDING) {
-        pendingIds.add(record.id);
+      if (isPending(record)) {
+        pendingCount += 1;
+        queuedIds.push(record.id);
       }
     }
   });
 
   const getPendingRecords = ids =>
-    ids.filter(id => pendingIds.has(id)).map(store.getRecord);
+    ids
+      .filter(id => !rejectedIds.has(id))
+      .map(store.getRecord)
+      .filter(isPending);
   const isUnchanged = record => store.getRecord(record.id) === record;
 
   async function restampFutureRecords(ids) {
@@ -81,7 +89,8 @@ export function createPusher({
 
   async function pushBatch(ids) {
     await restampFutureRecords(ids);
-    if (await tryPush(getPendingRecords(ids))) {
+    const records = getPendingRecords(ids);
+    if (records.length === 0 || (await tryPush(records))) {
       return;
     }
     // The device's clock may have been changed since it was calibrated.
@@ -95,26 +104,31 @@ export function createPusher({
   }
 
   return {
-    getPendingCount: () => pendingIds.size,
+    getPendingCount: () => pendingCount,
     getRejectedCount: () => rejectedIds.size,
-    clearRejections: () => rejectedIds.clear(),
+
+    clearRejections() {
+      rejectedIds.forEach(id => queuedIds.push(id));
+      rejectedIds.clear();
+    },
 
     /** Resolves to true if there were records to send, and all were sent. */
     async pushChanges() {
-      const batches = splitIntoBatches(
-        Array.from(pendingIds).filter(id => !rejectedIds.has(id)),
-        BATCH_SIZE,
-      );
-      for (const batch of batches) {
-        if (batch !== batches[0]) {
+      const hadRecords = queuedIds.length > 0;
+      while (queueIndex < queuedIds.length) {
+        if (queueIndex >= BATCH_SIZE) {
           await scheduler.yieldThread();
         }
         if (!isConnected()) {
           return false;
         }
-        await pushBatch(batch);
+        const ids = queuedIds.slice(queueIndex, queueIndex + BATCH_SIZE);
+        await pushBatch([...new Set(ids)]);
+        queueIndex += ids.length;
       }
-      return batches.length > 0;
+      queuedIds = [];
+      queueIndex = 0;
+      return hadRecords;
     },
   };
 }

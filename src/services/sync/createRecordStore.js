@@ -2,12 +2,13 @@ import {createObservable} from '../../utils/createObservable';
 import {createTaskQueue} from '../createTaskQueue';
 import {createStorageError} from '../userStorage';
 import {createPagedStorage} from './createPagedStorage';
+import {createShardedMap} from './createShardedMap';
 
 /** The device's copy of one collection, tombstones included. Records are immutable. */
 export function createRecordStore({storage, keyPrefix, scheduler}) {
   const pagedStorage = createPagedStorage({storage, keyPrefix, scheduler});
   const enqueueWrite = createTaskQueue();
-  const recordsById = new Map();
+  const recordsById = createShardedMap();
   const lastChanges = createObservable([]);
   let loading = null;
   let isWritable = false;
@@ -57,8 +58,8 @@ export function createRecordStore({storage, keyPrefix, scheduler}) {
 
   return {
     load: () => (loading ??= readRecords()),
-    getRecord: id => recordsById.get(id),
-    getRecords: () => Array.from(recordsById.values()),
+    getRecord: recordsById.get,
+    getRecords: recordsById.getValues,
 
     /** `listener` receives `[{previous, record}]` for loaded and saved records. */
     subscribe: lastChanges.subscribe,

@@ -81,6 +81,22 @@ test('a failed push is retried', async () => {
   expect(status.getValue()).toMatchObject({hasError: false, pendingCount: 0});
 });
 
+test('retry offers a rejected record again', async () => {
+  const isValidRecord = jest.fn(() => false);
+  const {notes, status, retry} = await startDevice(
+    createMemoryServer({isValidRecord}),
+  );
+  await notes.put({id: 'a'});
+  await jest.runAllTimersAsync();
+  expect(status.getValue().rejectedCount).toBe(1);
+  isValidRecord.mockReturnValue(true);
+
+  retry();
+  await runPendingWork();
+
+  expect(notes.get('a').syncState).toBe('SYNCED');
+});
+
 test('a failed listener leaves the local copy and is attached again', async () => {
   const server = createMemoryServer();
   const {notes} = await startDevice(server);
