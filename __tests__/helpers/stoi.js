@@ -4,6 +4,14 @@
  * Algorithm: Taal, Hendriks, Heusdens and Jensen, "An Algorithm for Intelligibility Prediction of
  * Time-Frequency Weighted Noisy Speech", IEEE TASLP 19(7), 2011.
  */
+import FFT from 'fft.js';
+import {
+  alignSignals,
+  computeCorrelation,
+  estimateDelay,
+} from './signalAlignment';
+
+export {estimateDelay};
 
 // Globals are slow to look up inside Jest's sandbox.
 const {Math, Float64Array} = globalThis;
@@ -25,17 +33,14 @@ const DYNAMIC_RANGE_DB = 40;
 const MIN_SIGNAL_TO_DISTORTION_DB = -15;
 const CLIPPING_FACTOR = 1 + 10 ** (-MIN_SIGNAL_TO_DISTORTION_DB / 20);
 
-const DEFAULT_MAX_DELAY_SAMPLES = 1600;
-const ENVELOPE_WINDOW_LENGTH = 161;
-const COARSE_DELAY_STEP = 16;
-const ENVELOPE_STRIDE = 8;
 const REFINEMENT_DELAY_STEPS = [16, 4];
 const MAX_REFINEMENT_SAMPLES = 320;
 
 const FRAME_WINDOW = createHannWindow(FRAME_LENGTH);
-const ENVELOPE_WINDOW = createHannWindow(ENVELOPE_WINDOW_LENGTH);
 const RESAMPLER_KERNEL = createResamplerKernel();
 const BAND_EDGE_BINS = createBandEdgeBins();
+const clippedSegment = new Float64Array(SEGMENT_FRAME_COUNT);
+const fft = new FFT(FFT_SIZE);
 
 /** Returns a symmetric Hann window that excludes the zero-valued endpoints. */
 function createHannWindow(length) {
@@ -79,66 +84,18 @@ function computeEnergy(values) {
   return energy;
 }
 
-function computeMean(values) {
+/** Sums the products of `samples`, spaced `stride` apart, and `kernel` placed at `kernelStart`. */
+function applyKernel(samples, kernel, kernelStart, stride) {
+  let index = Math.max(0, Math.ceil(kernelStart / stride));
   let sum = 0;
-  for (let index = 0; index < values.length; index++) sum += values[index];
-  return sum / values.length;
-}
-
-/** Returns the Pearson correlation of two equal-length vectors, or 0 if either has zero variance. */
-function computeCorrelation(first, second) {
-  const firstMean = computeMean(first);
-  const secondMean = computeMean(second);
-  let covariance = 0;
-  let firstVariance = 0;
-  let secondVariance = 0;
-  for (let index = 0; index < first.length; index++) {
-    const firstDeviation = first[index] - firstMean;
-    const secondDeviation = second[index] - secondMean;
-    covariance += firstDeviation * secondDeviation;
-    firstVariance += firstDeviation * firstDeviation;
-    secondVariance += secondDeviation * secondDeviation;
+  for (
+    let tap = index * stride - kernelStart;
+    tap < kernel.length && index < samples.length;
+    tap += stride
+  ) {
+    sum += samples[index++] * kernel[tap];
   }
-  const denominator = Math.sqrt(firstVariance * secondVariance);
-  return denominator > 0 ? covariance / denominator : 0;
-}
-
-/** Computes an in-place radix-2 FFT. The length of `real` and `imaginary` must be a power of two. */
-function computeFft(real, imaginary) {
-  const size = real.length;
-  for (let index = 1, reversedIndex = 0; index < size; index++) {
-    let bit = size >> 1;
-    for (; reversedIndex & bit; bit >>= 1) reversedIndex ^= bit;
-    reversedIndex ^= bit;
-    if (index < reversedIndex) {
-      [real[index], real[reversedIndex]] = [real[reversedIndex], real[index]];
-      [imaginary[index], imaginary[reversedIndex]] = [
-        imaginary[reversedIndex],
-        imaginary[index],
-      ];
-    }
-  }
-  for (let halfSize = 1; halfSize < size; halfSize *= 2) {
-    for (let offset = 0; offset < halfSize; offset++) {
-      const twiddleReal = Math.cos((Math.PI * offset) / halfSize);
-      const twiddleImaginary = -Math.sin((Math.PI * offset) / halfSize);
-      for (
-        let evenIndex = offset;
-        evenIndex < size;
-        evenIndex += 2 * halfSize
-      ) {
-        const oddIndex = evenIndex + halfSize;
-        const productReal =
-          real[oddIndex] * twiddleReal - imaginary[oddIndex] * twiddleImaginary;
-        const productImaginary =
-          real[oddIndex] * twiddleImaginary + imaginary[oddIndex] * twiddleReal;
-        real[oddIndex] = real[evenIndex] - productReal;
-        imaginary[oddIndex] = imaginary[evenIndex] - productImaginary;
-        real[evenIndex] += productReal;
-        imaginary[evenIndex] += productImaginary;
-      }
-    }
-  }
+  return sum;
 }
 
 /** Resamples `samples` from INPUT_SAMPLE_RATE to ANALYSIS_SAMPLE_RATE with zero group delay. */
@@ -146,22 +103,17 @@ function resampleSignal(samples) {
   const length = Math.ceil(
     (samples.length * UPSAMPLE_FACTOR) / DOWNSAMPLE_FACTOR,
   );
-  return Float64Array.from({length}, (_, outputIndex) => {
-    const kernelStart = outputIndex * DOWNSAMPLE_FACTOR - RESAMPLER_HALF_LENGTH;
-    const kernelEnd = kernelStart + 2 * RESAMPLER_HALF_LENGTH;
-    const firstIndex = Math.max(0, Math.ceil(kernelStart / UPSAMPLE_FACTOR));
-    const lastIndex = Math.min(
-      samples.length - 1,
-      Math.floor(kernelEnd / UPSAMPLE_FACTOR),
+  const input = new Float64Array(samples);
+  const output = new Float64Array(length);
+  for (let index = 0; index < length; index++) {
+    output[index] = applyKernel(
+      input,
+      RESAMPLER_KERNEL,
+      index * DOWNSAMPLE_FACTOR - RESAMPLER_HALF_LENGTH,
+      UPSAMPLE_FACTOR,
     );
-    let sum = 0;
-    for (let index = firstIndex; index <= lastIndex; index++) {
-      sum +=
-        samples[index] *
-        RESAMPLER_KERNEL[index * UPSAMPLE_FACTOR - kernelStart];
-    }
-    return sum;
-  });
+  }
+  return output;
 }
 
 /** Splits `samples` into Hann-windowed frames with 50% overlap. */
@@ -172,9 +124,11 @@ function splitFrames(samples) {
     start + FRAME_LENGTH < samples.length;
     start += HOP_LENGTH
   ) {
-    frames.push(
-      FRAME_WINDOW.map((weight, index) => weight * samples[start + index]),
-    );
+    const frame = samples.slice(start, start + FRAME_LENGTH);
+    for (let index = 0; index < FRAME_LENGTH; index++) {
+      frame[index] *= FRAME_WINDOW[index];
+    }
+    frames.push(frame);
   }
   return frames;
 }
@@ -211,11 +165,11 @@ function computeBandEnvelopes(samples) {
     {length: BAND_COUNT},
     () => new Float64Array(frames.length),
   );
+  const paddedFrame = new Float64Array(FFT_SIZE);
+  const spectrum = fft.createComplexArray();
   frames.forEach((frame, frameIndex) => {
-    const real = new Float64Array(FFT_SIZE);
-    const imaginary = new Float64Array(FFT_SIZE);
-    real.set(frame);
-    computeFft(real, imaginary);
+    paddedFrame.set(frame);
+    fft.realTransform(spectrum, paddedFrame);
     for (let bandIndex = 0; bandIndex < BAND_COUNT; bandIndex++) {
       let energy = 0;
       for (
@@ -223,7 +177,9 @@ function computeBandEnvelopes(samples) {
         bin < BAND_EDGE_BINS[bandIndex + 1];
         bin++
       ) {
-        energy += real[bin] * real[bin] + imaginary[bin] * imaginary[bin];
+        const real = spectrum[2 * bin];
+        const imaginary = spectrum[2 * bin + 1];
+        energy += real * real + imaginary * imaginary;
       }
       envelopes[bandIndex][frameIndex] = Math.sqrt(energy);
     }
@@ -236,77 +192,13 @@ function computeSegmentScore(referenceSegment, degradedSegment) {
   const degradedEnergy = computeEnergy(degradedSegment);
   if (degradedEnergy === 0) return 0;
   const gain = Math.sqrt(computeEnergy(referenceSegment) / degradedEnergy);
-  const clippedSegment = degradedSegment.map((magnitude, index) =>
-    Math.min(gain * magnitude, CLIPPING_FACTOR * referenceSegment[index]),
-  );
-  return computeCorrelation(referenceSegment, clippedSegment);
-}
-
-/** Returns the square-root-compressed, zero-phase amplitude envelope, one value per sample. */
-function computeAmplitudeEnvelope(samples) {
-  const halfLength = (ENVELOPE_WINDOW_LENGTH - 1) / 2;
-  return Float64Array.from(samples, (_, centerIndex) => {
-    const windowStart = centerIndex - halfLength;
-    const lastIndex = Math.min(samples.length - 1, centerIndex + halfLength);
-    let sum = 0;
-    for (let index = Math.max(0, windowStart); index <= lastIndex; index++) {
-      sum += Math.abs(samples[index]) * ENVELOPE_WINDOW[index - windowStart];
-    }
-    return Math.sqrt(sum);
-  });
-}
-
-/** Returns every `stride`-th sample of the overlap after `degraded` is advanced by `delaySamples`. */
-function alignSignals(reference, degraded, delaySamples, stride = 1) {
-  const referenceStart = Math.max(0, -delaySamples);
-  const degradedStart = Math.max(0, delaySamples);
-  const overlapLength = Math.min(
-    reference.length - referenceStart,
-    degraded.length - degradedStart,
-  );
-  const length = Math.max(0, Math.floor(overlapLength / stride));
-  const alignedReference = new Float64Array(length);
-  const alignedDegraded = new Float64Array(length);
-  for (let index = 0; index < length; index++) {
-    alignedReference[index] = reference[referenceStart + index * stride];
-    alignedDegraded[index] = degraded[degradedStart + index * stride];
+  for (let index = 0; index < SEGMENT_FRAME_COUNT; index++) {
+    clippedSegment[index] = Math.min(
+      gain * degradedSegment[index],
+      CLIPPING_FACTOR * referenceSegment[index],
+    );
   }
-  return [alignedReference, alignedDegraded];
-}
-
-/**
- * Estimates the delay of `degraded` relative to `reference` by amplitude envelope correlation.
- * Waveform correlation is unsuitable because parametric vocoders do not preserve phase.
- *
- * @param {ArrayLike<number>} reference 8 kHz samples.
- * @param {ArrayLike<number>} degraded 8 kHz samples.
- * @param {number} [maxDelaySamples] Search limit in both directions.
- * @returns {number} Delay in samples; positive when `degraded` lags `reference`.
- */
-export function estimateDelay(
-  reference,
-  degraded,
-  maxDelaySamples = DEFAULT_MAX_DELAY_SAMPLES,
-) {
-  const envelopes = [reference, degraded].map(computeAmplitudeEnvelope);
-  let bestDelay = 0;
-  let bestCorrelation = 0;
-  const searchRange = (centerDelay, radius, step) => {
-    const firstDelay = Math.max(-maxDelaySamples, centerDelay - radius);
-    const lastDelay = Math.min(maxDelaySamples, centerDelay + radius);
-    for (let delay = firstDelay; delay <= lastDelay; delay += step) {
-      const correlation = computeCorrelation(
-        ...alignSignals(...envelopes, delay, ENVELOPE_STRIDE),
-      );
-      if (correlation > bestCorrelation) {
-        bestCorrelation = correlation;
-        bestDelay = delay;
-      }
-    }
-  };
-  searchRange(0, maxDelaySamples, COARSE_DELAY_STEP);
-  searchRange(bestDelay, COARSE_DELAY_STEP, 1);
-  return bestDelay;
+  return computeCorrelation(referenceSegment, clippedSegment);
 }
 
 /** Computes STOI with `degraded` advanced by exactly `delaySamples`. */
@@ -367,45 +259,26 @@ function findBestAlignment(reference, degraded) {
 }
 
 /**
- * Computes STOI after delay compensation. The score is invariant to the gain of either signal.
- *
- * @param {ArrayLike<number>} reference Clean 8 kHz samples.
- * @param {ArrayLike<number>} degraded Processed 8 kHz samples.
- * @param {{delaySamples?: number}} [options] An explicit `delaySamples` disables the delay search.
- * @returns {number} Mean correlation: 1 for identical signals, 0 if `degraded` is all zeros.
- * @throws {RangeError} If the overlap holds fewer than SEGMENT_FRAME_COUNT non-silent frames.
+ * Returns from 0 to 1, whatever the gain of either signal. Without `delaySamples`
+ * it searches for the delay.
  */
 export function computeStoi(reference, degraded, {delaySamples} = {}) {
-  if (delaySamples === undefined)
-    return findBestAlignment(reference, degraded).stoi;
-  if (!Number.isInteger(delaySamples)) {
-    throw new RangeError(
-      `delaySamples must be an integer, received ${delaySamples}`,
-    );
-  }
-  return computeStoiAtDelay(reference, degraded, delaySamples);
+  return delaySamples === undefined
+    ? findBestAlignment(reference, degraded).stoi
+    : computeStoiAtDelay(reference, degraded, delaySamples);
 }
 
-/**
- * Returns STOI, the estimated delay, the level of `degraded` relative to `reference` in dB, and
- * `overlapRatio`: the fraction of `reference` that was scored, which exposes truncated output.
- */
+/** Returns `{stoi, delaySamples, levelDb}` of `degraded` relative to `reference`. */
 export function compareSignals(reference, degraded) {
   const {stoi, delaySamples} = findBestAlignment(reference, degraded);
-  const [alignedReference, alignedDegraded] = alignSignals(
+  const [referenceEnergy, degradedEnergy] = alignSignals(
     reference,
     degraded,
     delaySamples,
-  );
-  const levelDb =
-    10 *
-    Math.log10(
-      computeEnergy(alignedDegraded) / computeEnergy(alignedReference),
-    );
+  ).map(computeEnergy);
   return {
     stoi,
     delaySamples,
-    levelDb,
-    overlapRatio: alignedReference.length / reference.length,
+    levelDb: 10 * Math.log10(degradedEnergy / referenceEnergy),
   };
 }

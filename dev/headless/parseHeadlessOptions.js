@@ -1,5 +1,8 @@
+import {isIPv4} from 'node:net';
+import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {NETWORKS, getNetwork} from '../../src/radio/networks';
+import {PROTOCOLS} from '../../src/radio/protocols';
 import {parseServerAddress} from '../../src/utils/serverAddress';
 
 export const USAGE = `Usage: npm run -s headless -- --network NAME --target ID --duration-sec N
@@ -12,11 +15,12 @@ export const USAGE = `Usage: npm run -s headless -- --network NAME --target ID -
   --proxy HOST[:PORT], --proxy-password SECRET    an EchoLink proxy
   --local-address ADDRESS         the address that UDP sockets bind
   --local-port N                  the EchoLink audio port: 5198, or 0 for any
-  --input-wav PATH                8 kHz mono, transmitted once the channel is free
+  --input-wav PATH                8 kHz mono, transmitted once
   --output-wav PATH               receives what is heard`;
 
 const OPTION_NAMES = [...new Set(USAGE.match(/(?<=--)[a-z][a-z-]+/g))];
-const CALLSIGN_PATTERN = /^[A-Z0-9]{3,9}([/-][A-Z0-9]{1,4})?$/;
+const CALLSIGN_PATTERN =
+  /^([A-Z0-9]{3,9}(\/[A-Z0-9]{1,4})?|[A-Z0-9]{3,7}-[A-Z0-9])$/;
 const MAX_DURATION_SEC = 7 * 24 * 3600;
 const MAX_DMR_ID = 0xffffff;
 const MAX_DMR_ID_SUFFIX = 99;
@@ -37,6 +41,22 @@ const parseCallsign = text =>
 
 // The default port depends on the service, so any valid one stands in here.
 const validateServer = text => parseServerAddress(text, 1) && text;
+
+const validateHttpUrl = text =>
+  /^https?:\/\//.test(text) && URL.canParse(text) ? text : null;
+
+function assertConsistentOptions({callsign, inputWavPath, outputWavPath}) {
+  if (inputWavPath && !callsign) {
+    throw new Error('--input-wav needs --callsign: a listener cannot transmit');
+  }
+  if (
+    inputWavPath &&
+    outputWavPath &&
+    path.resolve(inputWavPath) === path.resolve(outputWavPath)
+  ) {
+    throw new Error('--output-wav would overwrite --input-wav');
+  }
+}
 
 /** Throws an Error that names the first missing or invalid option. */
 export function parseHeadlessOptions(args) {
@@ -80,7 +100,8 @@ export function parseHeadlessOptions(args) {
     true,
   );
   const directoryServer = readServer('directory-server');
-  return {
+  const hasDirectory = directoryServer && PROTOCOLS[network.id].hasOwnDirectory;
+  const options = {
     network: network.id,
     targetId: readOption(
       'target',
@@ -88,7 +109,7 @@ export function parseHeadlessOptions(args) {
       `like "${network.targetExample}"`,
       true,
     ),
-    server: readServer('server', !directoryServer),
+    server: readServer('server', !hasDirectory),
     durationSec: readOption(
       'duration-sec',
       parseDuration,
@@ -102,16 +123,22 @@ export function parseHeadlessOptions(args) {
     password: values.password,
     authUrl: readOption(
       'auth-url',
-      text => (URL.canParse(text) ? text : null),
-      'a URL',
+      validateHttpUrl,
+      'an HTTP or HTTPS URL',
       network.id === 'ASL',
     ),
     directoryServer,
     proxy: readServer('proxy'),
     proxyPassword: values['proxy-password'],
-    localAddress: values['local-address'],
+    localAddress: readOption(
+      'local-address',
+      text => (isIPv4(text) ? text : null),
+      'an IPv4 address',
+    ),
     localPort: readInteger('local-port', 0, MAX_LOCAL_PORT),
     inputWavPath: values['input-wav'],
     outputWavPath: values['output-wav'],
   };
+  assertConsistentOptions(options);
+  return options;
 }

@@ -1,7 +1,5 @@
+import {createEnum} from '../utils/createEnum';
 import {getNetwork} from './networks';
-
-const defineCodes = (...codes) =>
-  Object.freeze(Object.fromEntries(codes.map(code => [code, code])));
 
 export const SAMPLE_RATE = 8000;
 export const SAMPLES_PER_MS = SAMPLE_RATE / 1000;
@@ -10,9 +8,10 @@ export const RECONNECT_DELAYS_MS = [2000, 4000, 8000, 16000, 30000];
 export const TIMEOUT_WARNING_SEC = 10;
 export const MAX_GAIN_DB = 20;
 export const AUDIO_TEST_DURATION_SEC = 5;
+/** In the keypad's order, row by row. */
 export const DTMF_DIGITS = [...'123A456B789C*0#D'];
 
-export const ConnectionState = defineCodes(
+export const ConnectionState = createEnum(
   'IDLE',
   'CONNECTING',
   'CONNECTED',
@@ -22,9 +21,9 @@ export const ConnectionState = defineCodes(
   'ERROR',
 );
 
-export const ConnectionEvent = defineCodes(
-  // The talker: {callsign, dmrId, name, destination, message, position,
-  // startedAt}. Fields that the network has not given are null.
+export const ConnectionEvent = createEnum(
+  // The talker: {callsign, dmrId, name, message, position, startedAt}.
+  // Fields that the network has not given are null.
   'TALKER_START',
   'TALKER_UPDATE',
   // The talker, with durationMs.
@@ -45,7 +44,7 @@ export const ConnectionEvent = defineCodes(
 );
 
 /** What the user must supply before connecting or transmitting. */
-export const GateReason = defineCodes(
+export const GateReason = createEnum(
   'LICENCE_REQUIRED',
   'CALLSIGN_REQUIRED',
   'DMR_ID_REQUIRED',
@@ -54,9 +53,9 @@ export const GateReason = defineCodes(
   'MICROPHONE_UNAVAILABLE',
 );
 
-export const PttRejection = defineCodes('NOT_CONNECTED', 'CHANNEL_BUSY');
+export const PttRejection = createEnum('NOT_CONNECTED', 'CHANNEL_BUSY');
 
-export const UnkeyReason = defineCodes(
+export const UnkeyReason = createEnum(
   'RELEASED',
   'TIMEOUT',
   'DISCONNECTED',
@@ -66,7 +65,7 @@ export const UnkeyReason = defineCodes(
 );
 
 /** Failures that may clear without the user's help, so reconnecting goes on. */
-const TransientErrorCode = defineCodes(
+const TransientErrorCode = createEnum(
   'OFFLINE',
   'ADDRESS_UNAVAILABLE',
   'UNKNOWN_TARGET',
@@ -85,7 +84,7 @@ const TransientErrorCode = defineCodes(
 /** `status.error.code` is one of these, or the GateReason that bars connecting. */
 export const ErrorCode = Object.freeze({
   ...TransientErrorCode,
-  ...defineCodes(
+  ...createEnum(
     'LOGIN_REFUSED',
     'LINK_REFUSED',
     'TOKEN_REFUSED',
@@ -106,7 +105,7 @@ export function isTransientError(code) {
   return code in TransientErrorCode;
 }
 
-export const NoticeCode = defineCodes(
+export const NoticeCode = createEnum(
   'CODEC_FALLBACK',
   'KEY_UP_TO_JOIN',
   'RECEIVE_ONLY',
@@ -114,7 +113,7 @@ export const NoticeCode = defineCodes(
   'TEXT_MESSAGE',
 );
 
-export const AudioTestState = defineCodes(
+export const AudioTestState = createEnum(
   'IDLE',
   'RECORDING',
   'PLAYING',
@@ -122,7 +121,7 @@ export const AudioTestState = defineCodes(
   'MICROPHONE_UNAVAILABLE',
 );
 
-export const AudioTestResult = defineCodes(
+export const AudioTestResult = createEnum(
   'SILENT',
   'TOO_QUIET',
   'GOOD',

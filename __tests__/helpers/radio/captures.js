@@ -6,7 +6,7 @@ import {TEST_SETTINGS, TEST_STATION} from './createTestRadio';
 import {advanceTime} from './fakeTime';
 
 const CAPTURE_DIRECTORY = path.join(__dirname, '../../fixtures/captures');
-export const SERVER_ADDRESS = '127.0.0.4';
+const SERVER_ADDRESS = '127.0.0.4';
 
 export const toHex = bytes => Buffer.from(bytes).toString('hex');
 export const listHex = rows => rows.map(({packet}) => toHex(packet));

@@ -72,6 +72,7 @@ export function startIncomingStream({listener}, talker = {callsign: 'G0XYZ'}) {
         await advanceTime(20);
       }
     },
+    skipFrame: () => frameIndex++,
     end: () => listener.onStreamEnd(),
   };
 }

@@ -34,3 +34,14 @@ export async function advanceUntilSettled(promise) {
   await advanceUntil(() => isSettled);
   return promise;
 }
+
+/** Makes timers fire as Android's do: on the first display frame after they are due. */
+export function alignTimersToFrames(frameMs) {
+  const setExactTimeout = global.setTimeout;
+  jest
+    .spyOn(global, 'setTimeout')
+    .mockImplementation((callback, delayMs, ...args) => {
+      const latenessMs = frameMs - ((Date.now() + delayMs) % frameMs);
+      return setExactTimeout(callback, delayMs + latenessMs, ...args);
+    });
+}

@@ -2,7 +2,8 @@ import {readClip} from '../../../dev/reflectors/playback';
 import {STATIONS} from '../../../dev/reflectors/stations';
 import {SAMPLES_PER_MS} from '../../../src/radio/constants';
 import {PROTOCOLS} from '../../../src/radio/protocols';
-import {computeStoi, estimateDelay} from '../stoi';
+import {estimateDelay} from '../signalAlignment';
+import {computeStoi} from '../stoi';
 import {concatSamples} from './signals';
 import {
   createRandom,

@@ -88,6 +88,18 @@ test.each([
   [{server: undefined}, '--server is required'],
   [{'duration-sec': 'soon'}, '--duration-sec must be above 0'],
   [{network: 'ASL', target: '1999'}, '--auth-url is required'],
+  [
+    {server: undefined, 'directory-server': '127.0.0.1'},
+    '--server is required',
+  ],
+  [{callsign: 'N0CALLXYZ-ABCD'}, '--callsign must be a callsign'],
+  [{'auth-url': 'localhost:80'}, '--auth-url must be an HTTP or HTTPS URL'],
+  [{'local-address': 'here'}, '--local-address must be an IPv4 address'],
+  [{'input-wav': 'a.wav'}, '--input-wav needs --callsign'],
+  [
+    {callsign: 'N0CALL', 'input-wav': 'a.wav', 'output-wav': './a.wav'},
+    '--output-wav would overwrite --input-wav',
+  ],
 ])('rejects the options %j', (options, message) => {
   const args = formatArguments({
     network: 'M17',

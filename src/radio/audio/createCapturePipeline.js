@@ -2,12 +2,14 @@ import {SAMPLES_PER_MS} from '../constants';
 import {createDecimator} from './createDecimator';
 import {createLimiter} from './createLimiter';
 import {createDcBlocker, createNotchFilter} from './filters';
-import {TRANSMIT_TONE_HZ} from './tones';
 
-const TONE_NOTCH_BANDWIDTH_HZ = 300;
-const TONE_NOTCH_COUNT = 2;
-/** From queueing a tone to capturing it, over a slow Bluetooth route. */
-const MAX_ECHO_DELAY_MS = 400;
+const NOTCH_QUALITY_FACTOR = 8;
+const NOTCH_SECTION_COUNT = 2;
+
+const createNotchSections = frequencyHz =>
+  Array.from({length: NOTCH_SECTION_COUNT}, () =>
+    createNotchFilter(frequencyHz, frequencyHz / NOTCH_QUALITY_FACTOR),
+  );
 
 /**
  * Turns microphone blocks of any length into 8 kHz frames for an encoder.
@@ -21,21 +23,23 @@ export function createCapturePipeline({
 }) {
   const decimate = createDecimator(inputSampleRate);
   const removeDc = createDcBlocker();
-  const toneNotches = Array.from({length: TONE_NOTCH_COUNT}, () =>
-    createNotchFilter(TRANSMIT_TONE_HZ, TONE_NOTCH_BANDWIDTH_HZ),
-  );
+  const notchesByFrequency = new Map();
   const applyGain = createLimiter(1);
   const frame = new Float32Array(samplesPerFrame);
   let filledCount = 0;
-  let remainingNotchMs = 0;
+
+  function applyNotch(notch, frequencyHz) {
+    notch.sections.forEach(filterSamples => filterSamples(frame));
+    notch.remainingMs -= samplesPerFrame / SAMPLES_PER_MS;
+    if (notch.remainingMs <= 0) {
+      notchesByFrequency.delete(frequencyHz);
+    }
+  }
 
   function emitFrame() {
     filledCount = 0;
     removeDc(frame);
-    if (remainingNotchMs > 0) {
-      remainingNotchMs -= samplesPerFrame / SAMPLES_PER_MS;
-      toneNotches.forEach(applyNotch => applyNotch(frame));
-    }
+    notchesByFrequency.forEach(applyNotch);
     onFrame(applyGain(frame, getGainDb()));
   }
 
@@ -57,9 +61,12 @@ export function createCapturePipeline({
       }
     },
 
-    /** Removes a TRANSMIT_TONE_HZ tone of `durationMs` that starts now. */
-    suppressTone(durationMs) {
-      remainingNotchMs = durationMs + MAX_ECHO_DELAY_MS;
+    /** Removes `frequencyHz` from the next `durationMs` of audio. */
+    suppressFrequency({frequencyHz, durationMs}) {
+      const sections =
+        notchesByFrequency.get(frequencyHz)?.sections ??
+        createNotchSections(frequencyHz);
+      notchesByFrequency.set(frequencyHz, {sections, remainingMs: durationMs});
     },
 
     /** Pads a partial frame with silence and emits it. */

@@ -9,6 +9,8 @@ const JITTER_HEADROOM_MS = 10;
 const MAX_CONCEALMENT_MS = 400;
 /** A larger jump in `frameIndex` is a new numbering, not loss or reordering. */
 const MAX_INDEX_JUMP_MS = 2000;
+/** Bounds the wait for a missing frame while the output is suspended. */
+const MAX_PENDING_MS = 1000;
 const MIN_EXCESS_DELAY_MS = 40;
 
 /**
@@ -75,8 +77,13 @@ export function createJitterBuffer({
     }
   }
 
+  const isNextFrameDue = () =>
+    pendingFrames.has(nextIndex) ||
+    getQueuedMs() <= LOW_WATER_MS ||
+    pendingFrames.size * frameMs > MAX_PENDING_MS;
+
   function fillOutput() {
-    while (pendingFrames.has(nextIndex) || getQueuedMs() <= LOW_WATER_MS) {
+    while (isNextFrameDue()) {
       if (pendingFrames.size > 0) {
         releaseNextFrame();
       } else if (underrunCount * frameMs < MAX_CONCEALMENT_MS) {
@@ -142,11 +149,7 @@ export function createJitterBuffer({
       timer = setTimeout(handleTimer, 0);
     }
     // Only the timer conceals an underrun: the next frame may be in this packet.
-    while (
-      isPlaying &&
-      (pendingFrames.has(nextIndex) ||
-        (pendingFrames.size > 0 && getQueuedMs() <= LOW_WATER_MS))
-    ) {
+    while (isPlaying && pendingFrames.size > 0 && isNextFrameDue()) {
       releaseNextFrame();
     }
   }

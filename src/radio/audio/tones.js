@@ -1,12 +1,11 @@
 import {SAMPLES_PER_MS, SAMPLE_RATE} from '../constants';
 import {FULL_SCALE} from './levels';
 
-/**
- * Tones that sound during a transmission use only this frequency, so that the
- * capture pipeline can remove what the microphone picks up from the speaker.
- */
-export const TRANSMIT_TONE_HZ = 2400;
-const REST_HZ = 0;
+const {PI, sin} = Math;
+
+/** For tones that sound during a transmission: a notch here costs speech little. */
+const TRANSMIT_TONE_HZ = 2400;
+export const REST_HZ = 0;
 const AMPLITUDE = 0.25 * FULL_SCALE;
 
 const repeatNote = (count, note, restMs) =>
@@ -28,7 +27,7 @@ export const Tone = {
   ],
 };
 
-export function getToneDurationMs(tone) {
+function getToneDurationMs(tone) {
   return tone.reduce((sum, [, durationMs]) => sum + durationMs, 0);
 }
 
@@ -38,25 +37,13 @@ export function synthesizeTone(tone) {
   let noteOffset = 0;
   for (const [frequencyHz, durationMs] of tone) {
     const sampleCount = durationMs * SAMPLES_PER_MS;
-    const phaseStep = (2 * Math.PI * frequencyHz) / SAMPLE_RATE;
+    const phaseStep = (2 * PI * frequencyHz) / SAMPLE_RATE;
     for (let index = 0; index < sampleCount; index++) {
-      const envelope = Math.sin((Math.PI * index) / sampleCount) ** 2;
+      const envelope = sin((PI * index) / sampleCount) ** 2;
       samples[noteOffset + index] =
-        AMPLITUDE * envelope * Math.sin(phaseStep * index);
+        AMPLITUDE * envelope * sin(phaseStep * index);
     }
     noteOffset += sampleCount;
   }
   return samples;
-}
-
-/** Plays one tone at a time on its own output stream. */
-export function createTonePlayer(audioOutput) {
-  const stream = audioOutput.openStream();
-  return {
-    play(tone) {
-      stream.clear();
-      stream.enqueue(synthesizeTone(tone));
-    },
-    close: () => stream.close(),
-  };
 }

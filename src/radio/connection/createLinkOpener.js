@@ -1,6 +1,19 @@
 import {CodedError} from '../../utils/CodedError';
 import {ErrorCode, getConnectGateReason} from '../constants';
+import {getNetwork} from '../networks';
 import {resolveAddress} from '../protocols/resolveAddress';
+
+/** Directories, nets and synced favorites supply targets that no form has checked. */
+function parseTarget(target) {
+  const targetId = getNetwork(target.network).parseTargetId(target.targetId);
+  if (!targetId) {
+    throw new CodedError(
+      ErrorCode.UNKNOWN_TARGET,
+      `targetId ${JSON.stringify(target.targetId)} is invalid on ${target.network}`,
+    );
+  }
+  return {...target, targetId};
+}
 
 /**
  * Returns `openLink`, which makes one attempt to reach a target: gate, address
@@ -78,6 +91,7 @@ export function createLinkOpener({
     async function connect() {
       getAdmittedStation();
       const {createClient, hasOwnDirectory} = protocols[target.network];
+      const clientTarget = hasOwnDirectory ? target : parseTarget(target);
       const needsEndpoint = !hasOwnDirectory || Boolean(target.server);
       const [endpoint] = await Promise.all([
         needsEndpoint ? findEndpoint(target) : null,
@@ -88,7 +102,7 @@ export function createLinkOpener({
       }
       client = createClient({
         platform,
-        target,
+        target: clientTarget,
         endpoint,
         // Read again, because the station may have changed during the lookup.
         station: getAdmittedStation(),

@@ -7,7 +7,6 @@ const UNKNOWN_TALKER = {
   callsign: null,
   dmrId: null,
   name: null,
-  destination: null,
   message: null,
   position: null,
 };

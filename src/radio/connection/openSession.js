@@ -1,5 +1,6 @@
+import {createTonePlayer} from '../audio/createTonePlayer';
 import {convertDbToMeterLevel, measureLevelDb} from '../audio/levels';
-import {Tone, createTonePlayer} from '../audio/tones';
+import {Tone} from '../audio/tones';
 import {createEncoder} from '../codecs';
 import {ConnectionEvent, TIMEOUT_WARNING_SEC, UnkeyReason} from '../constants';
 import {getNetwork} from '../networks';

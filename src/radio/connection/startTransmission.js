@@ -1,32 +1,13 @@
 import {createCapturePipeline} from '../audio/createCapturePipeline';
-import {Tone, getToneDurationMs} from '../audio/tones';
+import {Tone} from '../audio/tones';
 import {TIMEOUT_WARNING_SEC, UnkeyReason} from '../constants';
+import {createBurstLimiter} from './createBurstLimiter';
 
 const DEFAULT_TIMEOUT_SEC = 180;
 /** Speech from before the release is still in the capture device. */
 const RELEASE_TAIL_MS = 60;
-/** After a stall, at most this much audio is sent in one burst. */
-const MAX_BURST_MS = 500;
-/** Allows for an audio clock that runs faster than the system clock. */
-const MAX_CLOCK_RATIO = 1.05;
-
-/** A token bucket. The returned function says whether `durationMs` fits. */
-function createBurstLimiter() {
-  let allowanceMs = MAX_BURST_MS;
-  let updatedAt = Date.now();
-
-  return durationMs => {
-    const now = Date.now();
-    const earnedMs = Math.max(0, now - updatedAt) * MAX_CLOCK_RATIO;
-    updatedAt = now;
-    allowanceMs = Math.min(MAX_BURST_MS, allowanceMs + earnedMs);
-    if (durationMs > allowanceMs) {
-      return false;
-    }
-    allowanceMs -= durationMs;
-    return true;
-  };
-}
+/** Ends a release tail that the microphone does not deliver. */
+const TAIL_TIMEOUT_MS = 250;
 
 /**
  * One transmission, from key-up to the protocol's terminator. This is the only
@@ -50,7 +31,7 @@ export function startTransmission({
   const startedAt = Date.now();
   const deadline = startedAt + timeoutMs;
   const admitAudio = createBurstLimiter();
-  let tailEndsAt = Infinity;
+  let remainingTailMs = Infinity;
   let tailTimer = null;
   let hasWarned = false;
   let hasEnded = false;
@@ -76,8 +57,7 @@ export function startTransmission({
   }
 
   function playSuppressedTone(tone) {
-    pipeline.suppressTone(getToneDurationMs(tone));
-    tonePlayer.play(tone);
+    tonePlayer.play(tone).forEach(pipeline.suppressFrequency);
   }
 
   function warnOfTimeout() {
@@ -125,7 +105,7 @@ export function startTransmission({
     if (hasEnded) {
       return;
     }
-    // Each timer has a check here too, since timers can stall in the background.
+    // The deadline is checked here too, since timers can stall in the background.
     const now = Date.now();
     if (now >= deadline) {
       abort(UnkeyReason.TIMEOUT);
@@ -134,17 +114,20 @@ export function startTransmission({
     if (now >= startedAt + warningDelayMs) {
       warnOfTimeout();
     }
-    if (admitAudio((1000 * samples.length) / inputSampleRate)) {
+    const blockMs = (1000 * samples.length) / inputSampleRate;
+    if (admitAudio(blockMs)) {
       pipeline.addSamples(samples);
     }
-    if (now >= tailEndsAt) {
+    // Counted in audio, since a busy JavaScript thread delivers blocks late.
+    remainingTailMs -= blockMs;
+    if (remainingTailMs <= 0) {
       endAfterTail();
     }
   }
 
   const warningTimer = setTimeout(warnOfTimeout, warningDelayMs);
   const timeoutTimer = setTimeout(() => abort(UnkeyReason.TIMEOUT), timeoutMs);
-  const isKeyed = () => !hasEnded && tailEndsAt === Infinity;
+  const isKeyed = () => !hasEnded && remainingTailMs === Infinity;
   playSuppressedTone(Tone.START);
   client.startTransmit();
 
@@ -157,14 +140,14 @@ export function startTransmission({
 
     release() {
       if (isKeyed()) {
-        tailEndsAt = Date.now() + RELEASE_TAIL_MS;
-        tailTimer = setTimeout(endAfterTail, RELEASE_TAIL_MS);
+        remainingTailMs = RELEASE_TAIL_MS;
+        tailTimer = setTimeout(endAfterTail, TAIL_TIMEOUT_MS);
       }
     },
 
     /** A bouncing switch continues the transmission, under the same deadline. */
     cancelRelease() {
-      tailEndsAt = Infinity;
+      remainingTailMs = Infinity;
       clearTimeout(tailTimer);
     },
   };

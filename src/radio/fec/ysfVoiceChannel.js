@@ -34,7 +34,11 @@ const vwChannelCode = createVoiceChannelCode(
   index => 6 * (index % 24) + (Math.floor(index / 24) ^ (index % 2)),
 );
 
-const getDnWireIndex = index => 4 * (index % 26) + Math.floor(index / 26);
+const DN_WIRE_INDICES = Array.from(
+  {length: 8 * DN_CHANNEL_LENGTH},
+  (_, index) => 4 * (index % 26) + Math.floor(index / 26),
+);
+
 const getDnCopyCount = dataIndex => (dataIndex < DN_TRIPLED_BIT_COUNT ? 3 : 1);
 
 /** Returns up to 20 `bytes`, whitened. The operation is its own inverse. */
@@ -55,7 +59,7 @@ export function encodeDnVoiceChannel(frame) {
     for (; codeIndex < end; codeIndex++) {
       writeBit(
         channel,
-        getDnWireIndex(codeIndex),
+        DN_WIRE_INDICES[codeIndex],
         bit ^ readBit(WHITENING_SEQUENCE, codeIndex),
       );
     }
@@ -73,7 +77,7 @@ export function decodeDnVoiceChannel(channel) {
     let setCount = 0;
     for (; codeIndex < end; codeIndex++) {
       setCount +=
-        readBit(channel, getDnWireIndex(codeIndex)) ^
+        readBit(channel, DN_WIRE_INDICES[codeIndex]) ^
         readBit(WHITENING_SEQUENCE, codeIndex);
     }
     writeBit(frame, dataIndex, setCount > copyCount / 2);

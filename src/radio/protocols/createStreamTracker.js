@@ -7,6 +7,8 @@ const LATE_PACKET_WINDOW_MS = 500;
 export const REUSED_KEY_WINDOW_MS = 150;
 /** A stream silent for this long has lost its terminator and gives way. */
 const TAKEOVER_IDLE_MS = 500;
+/** After this long, a lower sequence number has wrapped or is another talker's. */
+const MIN_SEQUENCE_GAP_MS = 200;
 
 /**
  * Reduces received voice packets to one stream at a time for `listener`.
@@ -60,6 +62,7 @@ export function createStreamTracker({
       endStream();
       stream = {
         key: streamKey,
+        lastFrameAt: Infinity,
         unwrapSequence: createSequenceUnwrapper(sequenceModulus),
       };
       watchdog.refresh();
@@ -74,7 +77,10 @@ export function createStreamTracker({
      */
     addFrames(sequenceNumber, frames, framesPerStep = frames.length) {
       if (stream) {
-        const stepIndex = stream.unwrapSequence(sequenceNumber);
+        const now = Date.now();
+        const isAfterGap = now - stream.lastFrameAt >= MIN_SEQUENCE_GAP_MS;
+        stream.lastFrameAt = now;
+        const stepIndex = stream.unwrapSequence(sequenceNumber, {isAfterGap});
         const firstIndex = Math.round(stepIndex * framesPerStep);
         frames.forEach((frame, index) =>
           listener.onVoiceFrame(firstIndex + index, frame),

@@ -4,11 +4,12 @@ import {createUdpLink} from './createUdpLink';
 
 const DEFAULT_MIN_BUFFER_MS = 60;
 /** Allows for two lost keep-alives from the slowest server, which sends one every 10 s. */
-const SILENCE_TIMEOUT_MS = 35000;
+const DEFAULT_SILENCE_TIMEOUT_MS = 35000;
 
 /**
  * Creates the client of a protocol that logs in over one UDP socket and then
- * sends keep-alives. `reader` and `createWriter(send)` are its stream functions.
+ * sends keep-alives: every `keepAliveIntervalMs`, or when `isKeepAliveRequest(packet)`.
+ * `reader` and `createWriter(send)` are its stream functions.
  * `isDropNotice(packet)` is true if the server has ended the session.
  */
 export function createUdpClient(
@@ -16,10 +17,12 @@ export function createUdpClient(
   {
     packetIntervalMs,
     minBufferMs = DEFAULT_MIN_BUFFER_MS,
+    silenceTimeoutMs = DEFAULT_SILENCE_TIMEOUT_MS,
     keepAliveIntervalMs,
     logIn,
     buildKeepAlive,
     buildLogout,
+    isKeepAliveRequest = () => false,
     isDropNotice = () => false,
     reader,
     createWriter,
@@ -34,6 +37,8 @@ export function createUdpClient(
   });
   let writer = null;
 
+  const sendKeepAlive = () => link.send(buildKeepAlive());
+
   function handlePacket(packet) {
     if (isDropNotice(packet)) {
       // Sent on a time-out or a restart, so reconnecting may succeed.
@@ -43,6 +48,8 @@ export function createUdpClient(
           'The server ended the session',
         ),
       );
+    } else if (isKeepAliveRequest(packet)) {
+      sendKeepAlive();
     } else {
       reader.handlePacket(packet);
     }
@@ -55,10 +62,10 @@ export function createUdpClient(
     async connect() {
       await link.open();
       await logIn(link);
-      link.startKeepAlive(keepAliveIntervalMs, () =>
-        link.send(buildKeepAlive()),
-      );
-      link.startSilenceTimeout(SILENCE_TIMEOUT_MS);
+      if (keepAliveIntervalMs) {
+        link.startKeepAlive(keepAliveIntervalMs, sendKeepAlive);
+      }
+      link.startSilenceTimeout(silenceTimeoutMs);
     },
 
     disconnect() {

@@ -83,6 +83,25 @@ describe('connecting', () => {
     expect(getStatus()).toMatchObject({state: 'ERROR', error: {code}});
   });
 
+  test.each([
+    {network: 'DSTAR', targetId: 'REF001'},
+    {network: 'DMR_TGIF', targetId: '91;TS1=9'},
+    {network: 'FCS', targetId: 'FCS00290 and more'},
+  ])('contacts no server for the malformed target $targetId', async target => {
+    const {clients, getStatus} = await createConnectedFixture({target});
+
+    expect(clients).toEqual([]);
+    expect(getStatus().error.code).toBe('UNKNOWN_TARGET');
+  });
+
+  test('gives the client the canonical form of a targetId', async () => {
+    const {client} = await createConnectedFixture({
+      target: {network: 'DSTAR', targetId: 'ref001c'},
+    });
+
+    expect(client.target.targetId).toBe('REF001 C');
+  });
+
   test('blames the device’s connection when it is offline', async () => {
     const {connection, connectivity, server, getStatus} = createEngineFixture();
     connectivity.setOnline(false);

@@ -1,6 +1,7 @@
 import {
   M17_TARGET,
   createConnectedFixture,
+  createEngineFixture,
   startIncomingStream,
 } from '../../../helpers/radio/createEngineFixture';
 import {advanceTime, installFakeTimers} from '../../../helpers/radio/fakeTime';
@@ -70,6 +71,23 @@ describe('talker', () => {
 
     expect(events.TALKER_END).toHaveLength(1);
   });
+});
+
+test('keeps decoding past a lost frame while the output is suspended', async () => {
+  const {connection, audioOutput, clients, events} = createEngineFixture();
+  jest
+    .spyOn(audioOutput, 'openStream')
+    .mockReturnValue({enqueue() {}, getQueuedMs: () => 100});
+  await connection.connect(M17_TARGET);
+  const stream = startIncomingStream(clients[0]);
+  await stream.play(SPEECH);
+
+  stream.skipFrame();
+  await stream.play(SILENCE);
+
+  expect(concatSamples(events.RECEIVED_AUDIO).length).toBeGreaterThan(
+    SPEECH.length + SILENCE.length,
+  );
 });
 
 describe('half duplex', () => {

@@ -7,7 +7,7 @@ installFakeTimers();
 
 function startFirstStream() {
   const {listener, heard} = createRecordingListener();
-  const tracker = createStreamTracker({listener, sequenceModulus: 256});
+  const tracker = createStreamTracker({listener, sequenceModulus: 21});
   const acceptPacket = key =>
     tracker.acceptPacket(key, () => ({codecId: 'ulaw', talker: {}}));
   acceptPacket('first');
@@ -50,6 +50,16 @@ test('does not restart a stream for a packet that trails its terminator', () => 
   tracker.handleTerminator('first');
 
   expect(acceptPacket('first')).toBe(false);
+});
+
+test('does not take the packet after a 360 ms outage for a late one', () => {
+  const {tracker, stream} = startFirstStream();
+  tracker.addFrames(5, [[0]]);
+
+  jest.advanceTimersByTime(360);
+  tracker.addFrames(2, [[0]]);
+
+  expect(stream.frameIndices).toEqual([0, 18]);
 });
 
 test('unwraps sequence numbers across wrap-around, loss and reordering', () => {

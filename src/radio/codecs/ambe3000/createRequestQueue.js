@@ -7,6 +7,8 @@ import {createRateRequest} from './requests';
 // distant server needs, packets leave no faster than the chip works.
 const MAX_BURST_COUNT = 2;
 const PACING_INTERVAL_MS = 16;
+/** Android runs a timer up to a display frame late, which must not lower the rate. */
+const MAX_CATCH_UP_MS = 17;
 
 const isControlRequest = request => request.replyType === PacketType.CONTROL;
 
@@ -18,7 +20,7 @@ export function createRequestQueue(sendPacket) {
   const waitingRequests = [];
   const sentRequests = [];
   let configuredCodecId = null;
-  let lastSentAt = 0;
+  let lastSendTime = 0;
   let timer = null;
   let closeError = null;
 
@@ -43,7 +45,7 @@ export function createRequestQueue(sendPacket) {
     }
     return sentRequests.length < MAX_BURST_COUNT
       ? -Infinity
-      : lastSentAt + PACING_INTERVAL_MS;
+      : lastSendTime + PACING_INTERVAL_MS;
   }
 
   const getDeadline = () => sentRequests[0]?.deadline ?? Infinity;
@@ -51,8 +53,12 @@ export function createRequestQueue(sendPacket) {
   function sendDueRequests() {
     while (getNextSendTime() <= Date.now()) {
       const request = waitingRequests.shift();
-      lastSentAt = Date.now();
-      sentRequests.push({...request, deadline: lastSentAt + request.timeoutMs});
+      const now = Date.now();
+      lastSendTime =
+        sentRequests.length < MAX_BURST_COUNT
+          ? now
+          : Math.max(lastSendTime + PACING_INTERVAL_MS, now - MAX_CATCH_UP_MS);
+      sentRequests.push({...request, deadline: now + request.timeoutMs});
       sendPacket(request.packet);
     }
     clearTimeout(timer);

@@ -1,7 +1,7 @@
+import {SAMPLE_RATE} from '../../constants';
 import {
   FRAME_LENGTH,
   RADIANS_PER_HZ,
-  SAMPLE_RATE,
   SUBFRAME_LENGTH,
   createHarmonicModel,
 } from '../dsp/harmonicModel';

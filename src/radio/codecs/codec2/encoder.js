@@ -1,4 +1,5 @@
-import {FRAME_LENGTH, SAMPLE_RATE} from '../dsp/harmonicModel';
+import {SAMPLE_RATE} from '../../constants';
+import {FRAME_LENGTH} from '../dsp/harmonicModel';
 import {correlate, findNearestIndex} from '../dsp/math';
 import {createSpeechAnalyzer, measureHarmonicity} from '../dsp/speechAnalyzer';
 import {

@@ -1,4 +1,5 @@
-export const SAMPLE_RATE = 8000;
+import {SAMPLE_RATE} from '../../constants';
+
 export const RADIANS_PER_HZ = (2 * Math.PI) / SAMPLE_RATE;
 export const FRAME_LENGTH = 160;
 export const SUBFRAME_LENGTH = FRAME_LENGTH / 2;

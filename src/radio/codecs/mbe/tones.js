@@ -1,3 +1,4 @@
+import {DTMF_DIGITS} from '../../constants';
 import {findNearestIndex} from '../dsp/math';
 
 const SINGLE_TONE_STEP_HZ = 31.25;
@@ -6,8 +7,6 @@ const MAX_SINGLE_TONE_ID = 122;
 const FIRST_DUAL_TONE_ID = 128;
 const MAX_DUAL_TONE_DEVIATION = 0.015;
 const AMPLITUDE_AT_0_DB = Math.SQRT2 * 32768;
-
-const KEYPAD_LAYOUT = '123A456B789C*0#D';
 
 export const DTMF_KEYPAD = {
   rowsHz: [697, 770, 852, 941],
@@ -30,7 +29,7 @@ const isSingleToneId = toneId =>
 /** Returns the frequency pair of each character of `keys`. */
 export function listKeypadTones({rowsHz, columnsHz}, keys) {
   return [...keys].map(key => {
-    const position = KEYPAD_LAYOUT.indexOf(key);
+    const position = DTMF_DIGITS.indexOf(key);
     return [
       rowsHz[Math.floor(position / columnsHz.length)],
       columnsHz[position % columnsHz.length],

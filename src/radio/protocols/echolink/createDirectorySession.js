@@ -59,7 +59,10 @@ export function createDirectorySession({
   async function sendPlainLogin() {
     const request = buildPlainLogin(account, LoginStatus.ONLINE);
     if (!isAccepted(await sendRequest(request, isAccepted))) {
-      throw new CodedError(ErrorCode.LOGIN_REFUSED, 'Login reply is not OK');
+      throw new CodedError(
+        ErrorCode.DIRECTORY_UNAVAILABLE,
+        'Login reply is not OK',
+      );
     }
   }
 
@@ -122,7 +125,10 @@ export function createDirectorySession({
         pattern.test(noticeText),
       );
       if (refusal) {
-        throw new CodedError(refusal.code, `Directory notice: ${noticeText}`);
+        throw new CodedError(
+          refusal.code,
+          `A directory notice matches ${refusal.pattern}`,
+        );
       }
       return station;
     },

@@ -1,14 +1,17 @@
-import {Buffer} from 'buffer';
-import {hasTag, readTerminatedText} from '../packetFields';
-import {parseStationName} from './text';
+import {concatFields, hasTag, readTerminatedText} from '../packetFields';
+import {parseStationName, sanitizeField} from './text';
 
 const TEXT_TAG = 'oNDATA';
+const MAX_LINE_LENGTH = 80;
 const CHAT_PATTERN = /^([^\s>]+)>([^]*)$/;
 /** thebridge marks the talker's line with `->`, and SvxLink with `> `. */
 const TALKER_LINE_PATTERN = /^(?:->|> )([A-Z0-9*][A-Z0-9*_/-]{2,}(?: .*)?)$/m;
 
 export function buildInfoPacket(lines) {
-  return Buffer.from(`${TEXT_TAG}\r${lines.join('\r')}\r\0`, 'latin1');
+  const text = lines
+    .map(line => sanitizeField(line, MAX_LINE_LENGTH))
+    .join('\r');
+  return concatFields(`${TEXT_TAG}\r${text}\r\0`);
 }
 
 /**

@@ -9,13 +9,14 @@ export function createAllStarClient(options) {
   const {platform, target, station, settings, networkConfig} = options;
   const callsign = removeCallsignSuffix(station.callsign);
 
-  return createIax2Client(options, async () => {
+  return createIax2Client(options, async waitBeforeRetry => {
     const token = await fetchAppAuthToken({
       http: platform.http,
       url: networkConfig.allStarAuthUrl,
       callsign,
       password: station.credential.secret,
       clientId: settings.appAuthClientId,
+      waitBeforeRetry,
     });
     return {
       ...APP_AUTH_USER,

@@ -17,6 +17,9 @@ import {isControlFrame} from './frames';
 
 const PING_INTERVAL_MS = 10000;
 
+const createHangUpError = () =>
+  new CodedError(ErrorCode.CONNECTION_LOST, 'Hung up');
+
 /** `L T1998,RN0CALL` lists the node's other links, each after a mode letter. */
 function parseLinkList(text) {
   const entries = text.slice(LINK_LIST_PREFIX.length).split(',');
@@ -24,8 +27,8 @@ function parseLinkList(text) {
 }
 
 /**
- * A call to an AllStarLink node. `getDialPlan()` resolves to the caller's
- * information elements, `secret`, `attachDelayMs` and `errorCodes`.
+ * A call to an AllStarLink node. `getDialPlan(waitBeforeRetry)` resolves to the
+ * caller's information elements, `secret`, `attachDelayMs` and `errorCodes`.
  */
 export function createIax2Client(
   {platform, endpoint, networkConfig, listener},
@@ -42,6 +45,7 @@ export function createIax2Client(
   let leg = null;
   let setup = null;
   let rejectConnect = null;
+  let retryTimer = null;
   let hasAnsweredHandshake = false;
   let isDisconnected = false;
 
@@ -80,6 +84,16 @@ export function createIax2Client(
     }
   }
 
+  function waitBeforeRetry(delayMs) {
+    return new Promise((resolve, reject) => {
+      if (isDisconnected) {
+        throw createHangUpError();
+      }
+      rejectConnect = reject;
+      retryTimer = setTimeout(resolve, delayMs);
+    });
+  }
+
   function placeCall(dialPlan) {
     return new Promise((resolve, reject) => {
       rejectConnect = reject;
@@ -109,7 +123,7 @@ export function createIax2Client(
 
     async connect() {
       await link.open();
-      const dialPlan = await getDialPlan();
+      const dialPlan = await getDialPlan(waitBeforeRetry);
       if (!isDisconnected) {
         await placeCall(dialPlan);
         link.startKeepAlive(PING_INTERVAL_MS, () =>
@@ -120,7 +134,8 @@ export function createIax2Client(
 
     async disconnect() {
       isDisconnected = true;
-      rejectConnect?.(new CodedError(ErrorCode.CONNECTION_LOST, 'Hung up'));
+      clearTimeout(retryTimer);
+      rejectConnect?.(createHangUpError());
       reader.close();
       setup?.stop();
       await leg?.hangUp();

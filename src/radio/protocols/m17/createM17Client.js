@@ -1,6 +1,6 @@
 import {CodedError} from '../../../utils/CodedError';
 import {ErrorCode, getTransmitGateReason} from '../../constants';
-import {createUdpLink} from '../createUdpLink';
+import {createUdpClient} from '../createUdpClient';
 import {createRandomId, removeCallsignSuffix} from '../packetFields';
 import {MAX_ADDRESS_CHARACTERS} from './address';
 import {
@@ -10,6 +10,7 @@ import {
 } from './controlPackets';
 import {createStreamReader, createStreamWriter} from './streams';
 
+const {ACCEPT, CONNECT, DISCONNECT, LISTEN, PING, PONG, REFUSE} = ControlType;
 /** A reflector pings every 3 s. */
 const SILENCE_TIMEOUT_MS = 20000;
 const MAX_LISTENER_NUMBER = 999999;
@@ -24,75 +25,36 @@ function getOwnAddress({callsign}) {
     : callsign;
 }
 
+const hasType = (packet, type) => parseControlPacket(packet)?.type === type;
+
 function parseLinkReply(packet) {
-  const type = parseControlPacket(packet)?.type;
-  if (type === ControlType.REFUSE) {
+  if (hasType(packet, REFUSE)) {
     throw new CodedError(ErrorCode.LINK_REFUSED, 'The reflector sent NACK');
   }
-  return type === ControlType.ACCEPT;
+  return hasType(packet, ACCEPT);
 }
 
-export function createM17Client({
-  platform,
-  target,
-  endpoint,
-  station,
-  networkConfig,
-  listener,
-}) {
+export function createM17Client(options) {
+  const {target, station, listener} = options;
   const [reflector, module] = target.targetId.split(' ');
   const destination = reflector.padEnd(MAX_ADDRESS_CHARACTERS - 1) + module;
   const source = getOwnAddress(station);
   const linkAddress = removeCallsignSuffix(source);
-  const reader = createStreamReader(listener);
-  const link = createUdpLink({
-    sockets: platform.sockets,
-    endpoint,
-    localAddress: networkConfig.localAddress,
-    onPacket: handlePacket,
-    onFailure: listener.onClose,
-  });
-  let writer = null;
+  const linkType = getTransmitGateReason(target, station) ? LISTEN : CONNECT;
 
-  function handlePacket(packet) {
-    const type = parseControlPacket(packet)?.type;
-    if (type === ControlType.PING) {
-      link.send(buildControlPacket(ControlType.PONG, linkAddress));
-    } else if (type === ControlType.DISCONNECT) {
-      // Sent on a time-out or a restart, so reconnecting may succeed.
-      listener.onClose(
-        new CodedError(ErrorCode.CONNECTION_LOST, 'The reflector sent DISC'),
-      );
-    } else {
-      reader.handlePacket(packet);
-    }
-  }
-
-  return {
+  return createUdpClient(options, {
     packetIntervalMs: 40,
-    minBufferMs: 60,
-
-    async connect() {
-      const isListener = getTransmitGateReason(target, station) !== null;
-      const type = isListener ? ControlType.LISTEN : ControlType.CONNECT;
-      await link.open();
-      await link.request(
-        buildControlPacket(type, linkAddress, module),
+    silenceTimeoutMs: SILENCE_TIMEOUT_MS,
+    logIn: link =>
+      link.request(
+        buildControlPacket(linkType, linkAddress, module),
         parseLinkReply,
-      );
-      link.startSilenceTimeout(SILENCE_TIMEOUT_MS);
-    },
-
-    disconnect() {
-      reader.close();
-      link.send(buildControlPacket(ControlType.DISCONNECT, linkAddress));
-      return link.close();
-    },
-
-    startTransmit() {
-      writer = createStreamWriter({source, destination, send: link.send});
-    },
-    sendVoiceFrame: frame => writer.addFrame(frame),
-    stopTransmit: () => writer.finish(),
-  };
+      ),
+    buildKeepAlive: () => buildControlPacket(PONG, linkAddress),
+    buildLogout: () => buildControlPacket(DISCONNECT, linkAddress),
+    isKeepAliveRequest: packet => hasType(packet, PING),
+    isDropNotice: packet => hasType(packet, DISCONNECT),
+    reader: createStreamReader(listener),
+    createWriter: send => createStreamWriter({source, destination, send}),
+  });
 }

@@ -80,6 +80,15 @@ describe('login', () => {
     expect(listTags(sent)).not.toContain('DMRD');
   });
 
+  test('does not blame the password for a refused configuration', async () => {
+    const {heard, deliver} = await replayRows(LOGIN_REPLIES.slice(0, 2));
+
+    deliver(Buffer.from('MSTNAK\0\0\0\0'));
+    await advanceTime(0);
+
+    expect(heard.error.code).toBe('LINK_REFUSED');
+  });
+
   test('starts over when a reply is lost', async () => {
     const {sent} = await replayRows(LOGIN_REPLIES.slice(0, 1));
 

@@ -1,5 +1,6 @@
 import {parseAudioPacket} from '../../../../../src/radio/protocols/echolink/audioPackets';
 import {buildByePacket} from '../../../../../src/radio/protocols/echolink/controlPackets';
+import {buildInfoPacket} from '../../../../../src/radio/protocols/echolink/textPackets';
 import {
   readCapture,
   startClient,
@@ -59,6 +60,10 @@ describe('sending', () => {
     await client.disconnect();
 
     expect(sent.pop()).toEqual({port: 5199, packet: clientRows.pop().packet});
+  });
+
+  test('keeps control characters in a line from changing the station info', () => {
+    expect(buildInfoPacket(['a\r> B\0']).toString()).toBe('oNDATA\ra?> B?\r\0');
   });
 
   test('sends from both ports every 10 s', async () => {

@@ -85,6 +85,14 @@ describe('session', () => {
     ]);
   });
 
+  test('does not take a captive portal’s reply for a wrong password', async () => {
+    const {session} = await createSession(['HTTP/1.1 400 Bad Request']);
+
+    await expect(advanceUntilSettled(session.logIn())).rejects.toMatchObject({
+      code: 'DIRECTORY_UNAVAILABLE',
+    });
+  });
+
   test('does not take a truncated list for an absent station', async () => {
     const {session} = await createSession(['@@@\n2\nN0CALL\n']);
 

@@ -163,7 +163,7 @@ describe('failures', () => {
 
     expect(heard.error).toMatchObject({
       code: 'CONNECTION_LOST',
-      message: 'The reflector sent DISC',
+      message: 'The server ended the session',
     });
   });
 });

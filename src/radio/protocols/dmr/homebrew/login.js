@@ -18,9 +18,14 @@ const MAX_ATTEMPT_COUNT = 4;
 const OPTIONS_TIMING = {intervalMs: 500, timeoutMs: 1500};
 
 /** Returns the bytes after RPTACK, or null for another packet. Throws for MSTNAK. */
-function parseReply(packet) {
+function parseReply(packet, stepTag) {
   if (hasTag(packet, REFUSE)) {
-    throw new CodedError(ErrorCode.LOGIN_REFUSED, 'The server sent MSTNAK');
+    // The configuration follows a password that the server has accepted.
+    const code =
+      stepTag === CONFIGURATION
+        ? ErrorCode.LINK_REFUSED
+        : ErrorCode.LOGIN_REFUSED;
+    throw new CodedError(code, `The server answered ${stepTag} with MSTNAK`);
   }
   return hasTag(packet, ACCEPT)
     ? packet.slice(ACCEPT.length, ACCEPT.length + SALT_LENGTH)
@@ -40,7 +45,7 @@ export async function authenticateStation(
   const requestStep = (tag, payload) =>
     link.request(
       buildControlPacket(tag, loginId, payload),
-      parseReply,
+      reply => parseReply(reply, tag),
       STEP_TIMING,
     );
   try {
