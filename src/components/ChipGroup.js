@@ -18,6 +18,7 @@ const ChipGroup = ({label, options, value, onChange, isScrollable = false}) => {
   const chips = (
     <View
       role="radiogroup"
+      collapsable={false}
       aria-label={label}
       style={[styles.chips, isOneLine ? styles.padded : styles.wrapped]}>
       {options.map(option => (

@@ -9,7 +9,11 @@ import Touchable from './Touchable';
 const SegmentedControl = ({label, options, value, onChange}) => {
   const styles = useStyles(createStyles);
   return (
-    <View role="radiogroup" aria-label={label} style={styles.control}>
+    <View
+      role="radiogroup"
+      collapsable={false}
+      aria-label={label}
+      style={styles.control}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (

@@ -105,6 +105,7 @@ export function usePtt() {
       disabled: isLocked || appearance.mode === 'connecting',
       tabIndex: 0,
       cancelable: false,
+      blockNativeResponder: true,
       delayPressIn: 0,
       pressRetentionOffset: PRESS_RETENTION,
       onPress: isToggle ? () => radio.togglePtt(PTT_SOURCE) : undefined,

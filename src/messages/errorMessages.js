@@ -12,8 +12,7 @@ const MESSAGES_BY_CODE = {
     'The service isn’t answering. Try again in a few minutes.',
   STORAGE_FAILED:
     'Overlink couldn’t save to this device. Free some space and try again.',
-  KEYRING_UNAVAILABLE:
-    'This PC has no unlocked system keyring to keep passwords in. Install or unlock one, such as GNOME Keyring or KWallet, and try again.',
+
   WRONG_LOGIN: 'The email or password is wrong.',
   EMAIL_IN_USE:
     'That email already has an account. Sign in, or reset its password.',

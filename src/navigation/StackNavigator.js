@@ -13,7 +13,7 @@ const renderScreenLayout = ({children}) => (
   <FocusBoundary>{children}</FocusBoundary>
 );
 
-/** The app's one stack. `screens` maps route names to components; the first opens first. */
+/** The app's one stack. `screens` maps route names to component loaders; the first opens first. */
 const StackNavigator = ({screens}) => {
   const {colors, isDark} = useTheme();
   const isMotionReduced = useReducedMotion();
@@ -35,8 +35,8 @@ const StackNavigator = ({screens}) => {
           cardStyle: styles.card,
           ...(isMotionReduced && {animation: 'none'}),
         }}>
-        {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {Object.entries(screens).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
@@ -9,6 +9,11 @@ import {radii, spacing} from '../theme/spacing';
 import {FIXED_SIZE_FONT_SCALE} from '../theme/typography';
 
 const BAR_PADDING = 6;
+// VoiceOver announces tabs only inside a 'tabbar', which has no ARIA equivalent.
+const BAR_ROLE_PROPS = Platform.select({
+  ios: {accessibilityRole: 'tabbar'},
+  default: {role: 'tablist'},
+});
 
 const TabBar = ({tabs, activeName, isRail, onSelect}) => {
   const styles = useStyles(createStyles);
@@ -16,7 +21,8 @@ const TabBar = ({tabs, activeName, isRail, onSelect}) => {
 
   return (
     <View
-      role="tablist"
+      {...BAR_ROLE_PROPS}
+      collapsable={false}
       style={
         isRail
           ? styles.rail

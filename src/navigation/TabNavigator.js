@@ -50,6 +50,7 @@ const TabNavigator = ({children}) => {
             {visitedKeys.map(key => (
               <View
                 key={key}
+                collapsable={false}
                 style={[
                   StyleSheet.absoluteFill,
                   key !== activeRoute.key && styles.hidden,

@@ -1,71 +1,59 @@
-import AwardsScreen from '../screens/awards/AwardsScreen';
-import AudioTestScreen from '../screens/connect/AudioTestScreen';
-import EnterTargetScreen from '../screens/directory/EnterTargetScreen';
-import TargetDetailsScreen from '../screens/directory/TargetDetailsScreen';
-import FavoritesScreen from '../screens/favorites/FavoritesScreen';
-import LookupScreen from '../screens/heard/LookupScreen';
-import ContactFormScreen from '../screens/logbook/ContactFormScreen';
-import MapScreen from '../screens/map/MapScreen';
-import NetDetailsScreen from '../screens/nets/NetDetailsScreen';
-import NetFormScreen from '../screens/nets/NetFormScreen';
-import NetPickerScreen from '../screens/nets/NetPickerScreen';
-import PlanFormScreen from '../screens/nets/PlanFormScreen';
-import PlansScreen from '../screens/nets/PlansScreen';
-import CreateAccountScreen from '../screens/onboarding/CreateAccountScreen';
-import ResetPasswordScreen from '../screens/onboarding/ResetPasswordScreen';
-import SignInScreen from '../screens/onboarding/SignInScreen';
-import RecordingsScreen from '../screens/recordings/RecordingsScreen';
-import BugReportScreen from '../screens/reports/BugReportScreen';
-import ReportInboxScreen from '../screens/reports/ReportInboxScreen';
-import ReportReplyScreen from '../screens/reports/ReportReplyScreen';
-import AboutScreen from '../screens/settings/AboutScreen';
-import ChangePasswordScreen from '../screens/settings/ChangePasswordScreen';
-import CodecScreen from '../screens/settings/CodecScreen';
-import DeleteAccountScreen from '../screens/settings/DeleteAccountScreen';
-import NetworkLoginScreen from '../screens/settings/logins/NetworkLoginScreen';
-import ProxyScreen from '../screens/settings/logins/ProxyScreen';
-import QrzScreen from '../screens/settings/logins/QrzScreen';
-import ServerFormScreen from '../screens/settings/logins/ServerFormScreen';
-import PttSettingsScreen from '../screens/settings/ptt/PttSettingsScreen';
-import SettingsScreen from '../screens/settings/SettingsScreen';
-import StationScreen from '../screens/settings/StationScreen';
 import {Route} from './constants';
-import TabsScreen from './TabsScreen';
+
+// Each screen's module loads when the screen first opens.
 
 export const SIGNED_OUT_SCREENS = {
-  [Route.SIGN_IN]: SignInScreen,
-  [Route.CREATE_ACCOUNT]: CreateAccountScreen,
-  [Route.RESET_PASSWORD]: ResetPasswordScreen,
+  [Route.SIGN_IN]: () => require('../screens/onboarding/SignInScreen').default,
+  [Route.CREATE_ACCOUNT]: () =>
+    require('../screens/onboarding/CreateAccountScreen').default,
+  [Route.RESET_PASSWORD]: () =>
+    require('../screens/onboarding/ResetPasswordScreen').default,
 };
 
 export const SIGNED_IN_SCREENS = {
-  [Route.TABS]: TabsScreen,
-  [Route.AUDIO_TEST]: AudioTestScreen,
-  [Route.ENTER_TARGET]: EnterTargetScreen,
-  [Route.TARGET_DETAILS]: TargetDetailsScreen,
-  [Route.FAVORITES]: FavoritesScreen,
-  [Route.LOOKUP]: LookupScreen,
-  [Route.MAP]: MapScreen,
-  [Route.RECORDINGS]: RecordingsScreen,
-  [Route.NET_DETAILS]: NetDetailsScreen,
-  [Route.NET_FORM]: NetFormScreen,
-  [Route.NET_PICKER]: NetPickerScreen,
-  [Route.PLAN_FORM]: PlanFormScreen,
-  [Route.PLANS]: PlansScreen,
-  [Route.CONTACT_FORM]: ContactFormScreen,
-  [Route.AWARDS]: AwardsScreen,
-  [Route.SETTINGS]: SettingsScreen,
-  [Route.STATION]: StationScreen,
-  [Route.NETWORK_LOGIN]: NetworkLoginScreen,
-  [Route.SERVER_FORM]: ServerFormScreen,
-  [Route.PROXY]: ProxyScreen,
-  [Route.PTT_SETTINGS]: PttSettingsScreen,
-  [Route.CODEC]: CodecScreen,
-  [Route.QRZ]: QrzScreen,
-  [Route.ABOUT]: AboutScreen,
-  [Route.BUG_REPORT]: BugReportScreen,
-  [Route.REPORT_INBOX]: ReportInboxScreen,
-  [Route.REPORT_REPLY]: ReportReplyScreen,
-  [Route.CHANGE_PASSWORD]: ChangePasswordScreen,
-  [Route.DELETE_ACCOUNT]: DeleteAccountScreen,
+  [Route.TABS]: () => require('./TabsScreen').default,
+  [Route.AUDIO_TEST]: () =>
+    require('../screens/connect/AudioTestScreen').default,
+  [Route.ENTER_TARGET]: () =>
+    require('../screens/directory/EnterTargetScreen').default,
+  [Route.TARGET_DETAILS]: () =>
+    require('../screens/directory/TargetDetailsScreen').default,
+  [Route.FAVORITES]: () =>
+    require('../screens/favorites/FavoritesScreen').default,
+  [Route.LOOKUP]: () => require('../screens/heard/LookupScreen').default,
+  [Route.MAP]: () => require('../screens/map/MapScreen').default,
+  [Route.RECORDINGS]: () =>
+    require('../screens/recordings/RecordingsScreen').default,
+  [Route.NET_DETAILS]: () =>
+    require('../screens/nets/NetDetailsScreen').default,
+  [Route.NET_FORM]: () => require('../screens/nets/NetFormScreen').default,
+  [Route.NET_PICKER]: () => require('../screens/nets/NetPickerScreen').default,
+  [Route.PLAN_FORM]: () => require('../screens/nets/PlanFormScreen').default,
+  [Route.PLANS]: () => require('../screens/nets/PlansScreen').default,
+  [Route.CONTACT_FORM]: () =>
+    require('../screens/logbook/ContactFormScreen').default,
+  [Route.AWARDS]: () => require('../screens/awards/AwardsScreen').default,
+  [Route.SETTINGS]: () => require('../screens/settings/SettingsScreen').default,
+  [Route.STATION]: () => require('../screens/settings/StationScreen').default,
+  [Route.NETWORK_LOGIN]: () =>
+    require('../screens/settings/logins/NetworkLoginScreen').default,
+  [Route.SERVER_FORM]: () =>
+    require('../screens/settings/logins/ServerFormScreen').default,
+  [Route.PROXY]: () =>
+    require('../screens/settings/logins/ProxyScreen').default,
+  [Route.PTT_SETTINGS]: () =>
+    require('../screens/settings/ptt/PttSettingsScreen').default,
+  [Route.CODEC]: () => require('../screens/settings/CodecScreen').default,
+  [Route.QRZ]: () => require('../screens/settings/logins/QrzScreen').default,
+  [Route.ABOUT]: () => require('../screens/settings/AboutScreen').default,
+  [Route.BUG_REPORT]: () =>
+    require('../screens/reports/BugReportScreen').default,
+  [Route.REPORT_INBOX]: () =>
+    require('../screens/reports/ReportInboxScreen').default,
+  [Route.REPORT_REPLY]: () =>
+    require('../screens/reports/ReportReplyScreen').default,
+  [Route.CHANGE_PASSWORD]: () =>
+    require('../screens/settings/ChangePasswordScreen').default,
+  [Route.DELETE_ACCOUNT]: () =>
+    require('../screens/settings/DeleteAccountScreen').default,
 };

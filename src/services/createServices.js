@@ -1,6 +1,7 @@
 import {createAccountService} from './account/createAccountService';
 import {createAnnouncer} from './device/createAnnouncer';
 import {createPermissionService} from './device/createPermissionService';
+import {observeKeyringAvailability} from './device/observeKeyringAvailability';
 import {createDiagnosticLog} from './diagnostics/createDiagnosticLog';
 import {createSessionManager} from './session/createSessionManager';
 import {openSession} from './session/openSession';
@@ -51,6 +52,8 @@ export function createServices(
     announcer,
     permissions,
     session,
+    isKeyringAvailable: observeKeyringAvailability(platform.secureStorage),
+    appState: platform.appState,
     connectivity: platform.connectivity,
     desktopWindow: platform.desktopWindow,
     deviceInfo: platform.deviceInfo,

@@ -83,7 +83,7 @@ test('the user’s own net is listed with its target in canonical form', async (
   await pressButton('Add your own net');
 
   await fillField('Name', 'Tech Talk');
-  await pressControl('checkbox', 'Monday');
+  await pressControl('checkbox', 'Mon');
   await fillField('Starts at', '20:00');
   await fillField('Node', 'node 1999');
   await pressButton('Save');

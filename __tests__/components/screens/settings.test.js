@@ -78,6 +78,26 @@ test('an own EchoLink proxy is saved with its address', async () => {
   });
 });
 
+test('a saved password can be read again', async () => {
+  await openSetting(/^EchoLink/, {
+    prepare: app => app.credentials.setSecret('ECHOLINK', 'secret'),
+  });
+
+  expect(screen.getByLabelText('EchoLink password')).toHaveDisplayValue(
+    'secret',
+  );
+});
+
+test('a device without a keyring says so', async () => {
+  const secureStorage = {
+    getSecret: () => Promise.reject(new Error('No keyring')),
+  };
+
+  await openSetting(/^EchoLink/, {adapters: {secureStorage}});
+
+  expect(screen.getByText(/^No system keyring was found/)).toBeOnTheScreen();
+});
+
 test('the time-out cannot go below 30 seconds', async () => {
   await openSetting(/^Transmit time-out/);
 

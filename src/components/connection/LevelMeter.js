@@ -7,7 +7,9 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import Svg, {Defs, LinearGradient, Path, Stop} from 'react-native-svg';
+import {useServices} from '../../context/ServicesContext';
 import {useTheme} from '../../context/ThemeContext';
+import {useObservable} from '../../hooks/useObservable';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const BAR_COUNT = 46;
@@ -22,7 +24,8 @@ const SILENT_LEVELS = new Array(BAR_COUNT).fill(0);
 const LevelMeter = ({level, isActive, tone, height}) => {
   const {colors} = useTheme();
   const gradientId = useId();
-  const isRunning = useIsFocused() && isActive;
+  const isAppVisible = useObservable(useServices().appState) === 'active';
+  const isRunning = useIsFocused() && isAppVisible && isActive;
   const isMotionReduced = useReducedMotion();
   const [width, setWidth] = useState(0);
   const levels = useSharedValue(SILENT_LEVELS);

@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useRef} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {FlashList} from '@shopify/flash-list';
 import {readableColumn, spacing} from '../../theme/spacing';
 import ListItem from './ListItem';
@@ -60,6 +60,7 @@ const CardList = ({
         getItemType={item => (isHeader(item) ? 'header' : 'row')}
         maintainVisibleContentPosition={CONTENT_POSITION}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={{
           paddingHorizontal: spacing.lg,
           paddingBottom: bottomPadding,

@@ -6,7 +6,7 @@ import RowLabel from './RowLabel';
 
 /** A single choice among `options`, each `{value, label, description?, icon?}`. */
 const RadioList = ({label, options, value, onChange}) => (
-  <ListGroup role="radiogroup" aria-label={label}>
+  <ListGroup role="radiogroup" collapsable={false} aria-label={label}>
     {options.map(option => (
       <PressableRow
         key={option.value}

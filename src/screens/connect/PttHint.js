@@ -29,7 +29,7 @@ const MicrophoneHint = ({label}) => {
   if (status === 'granted') {
     return (
       <TextButton
-        label="No microphone found. Try again"
+        label="Microphone unavailable. Try again"
         onPress={radio.retryMicrophone}
       />
     );

@@ -97,7 +97,9 @@ const LogbookScreen = ({navigation}) => {
     <Column isFlexible>
       <Toolbar>
         <SyncBanner offlineMessage="You’re offline. New contacts will sync later." />
-        {hasContacts && !selectedIds && <LogbookTotals totals={totals} />}
+        {hasContacts && !selectedIds && query === '' && (
+          <LogbookTotals totals={totals} />
+        )}
         {selectedIds && (
           <SelectionBar
             items={items}

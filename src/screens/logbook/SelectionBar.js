@@ -5,6 +5,7 @@ import Card from '../../components/Card';
 import Column from '../../components/Column';
 import DeleteButton from '../../components/DeleteButton';
 import IconButton from '../../components/IconButton';
+import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {useErrorToast} from '../../hooks/useErrorToast';
 import {spacing} from '../../theme/spacing';
 import {formatCount, formatInteger} from '../../utils/formatText';
@@ -13,6 +14,7 @@ import {useRemoveContacts} from './useRemoveContacts';
 const SelectionBar = ({items, selectedIds, onSelectionChange, onUpload}) => {
   const removeContacts = useRemoveContacts();
   const showError = useErrorToast();
+  useAndroidBack(() => onSelectionChange(null));
   const isEmpty = selectedIds.size === 0;
 
   const handleSelectAll = () =>

@@ -13,7 +13,11 @@ const DAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
 const DayStrip = ({currentTime, dayOffset, onChange}) => {
   const styles = useStyles(createStyles);
   return (
-    <Row role="radiogroup" aria-label="Day" style={styles.strip}>
+    <Row
+      role="radiogroup"
+      collapsable={false}
+      aria-label="Day"
+      style={styles.strip}>
       {DAY_OFFSETS.map(offset => {
         const day = moment(currentTime).add(offset, 'days');
         const isSelected = offset === dayOffset;

@@ -16,6 +16,12 @@ const SeekControls = ({positionSec, durationSec, onSeek}) => {
   const handleTouch = ({nativeEvent}) =>
     seekTo((nativeEvent.locationX / trackWidth) * durationSec);
 
+  const handleTouchStart = event => {
+    handleTouch(event);
+    // Keeps the list from scrolling during the drag.
+    return true;
+  };
+
   return (
     <Row>
       <IconButton
@@ -27,7 +33,8 @@ const SeekControls = ({positionSec, durationSec, onSeek}) => {
         style={styles.track}
         onLayout={({nativeEvent}) => setTrackWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
-        onResponderGrant={handleTouch}
+        onResponderTerminationRequest={() => false}
+        onResponderGrant={handleTouchStart}
         onResponderMove={handleTouch}>
         <ProgressBar
           label="Playback position"

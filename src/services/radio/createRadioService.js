@@ -53,6 +53,8 @@ export function createRadioService(dependencies) {
     credentials.state,
     servers.list,
     permissions.statuses,
+    // A microphone that could not start in the background is tried again on return.
+    platform.appState,
     engineSettings.values,
   ];
   const audioRouting = createAudioRouting(context);

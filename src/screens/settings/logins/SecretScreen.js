@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import DeleteButton from '../../../components/DeleteButton';
@@ -13,12 +14,20 @@ import UnlockBanner from './UnlockBanner';
 const SecretScreen = ({title, secretName, label, help, children}) => {
   const {credentials} = useServices();
   const {secrets, unreadableNames} = useObservable(credentials.state);
+  const savedSecret = secrets[secretName];
   const form = useAppForm({
     schema: credentialSchema,
-    defaultValues: {secret: secrets[secretName] ?? ''},
+    defaultValues: {secret: ''},
     onSubmit: ({secret}) => credentials.setSecret(secretName, secret),
   });
-  const deleteButton = secretName in secrets && (
+  const {reset} = form;
+  // The secret can arrive after the screen opens, by sync or by unlocking.
+  useEffect(
+    () => reset({secret: savedSecret ?? ''}, {keepDirtyValues: true}),
+    [reset, savedSecret],
+  );
+
+  const deleteButton = savedSecret && (
     <DeleteButton
       label={`Remove ${title} login`}
       message="It will be removed from all your devices."

@@ -32,11 +32,16 @@ const UnlockSheet = ({onClose}) => {
 
 /** Offers to unlock the saved secrets while this device lacks their key. */
 const UnlockBanner = () => {
-  const {isLocked} = useObservable(useServices().credentials.state);
+  const {credentials, isKeyringAvailable} = useServices();
+  const {isLocked} = useObservable(credentials.state);
+  const hasKeyring = useObservable(isKeyringAvailable);
   const sheet = useDisclosure();
 
   return (
     <>
+      {!hasKeyring && (
+        <Banner message="No system keyring was found, so your logins lock each time Overlink closes. Install or unlock one, such as GNOME Keyring or KWallet." />
+      )}
       {isLocked && (
         <Banner
           icon="lock-outline"
