@@ -7,7 +7,7 @@ import {parseServerAddress} from '../../src/utils/serverAddress';
 import {createFakeAudioOutput} from '../fakes/createFakeAudioOutput';
 import {createFakeConnectivity} from '../fakes/createFakeConnectivity';
 
-const TX_TIMEOUT_SEC = 600;
+export const TX_TIMEOUT_SEC = 600;
 
 /**
  * Both ends of an EchoLink call use the same ports, so a client on the server's

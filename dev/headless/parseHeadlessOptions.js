@@ -15,7 +15,7 @@ export const USAGE = `Usage: npm run -s headless -- --network NAME --target ID -
   --proxy HOST[:PORT], --proxy-password SECRET    an EchoLink proxy
   --local-address ADDRESS         the address that UDP sockets bind
   --local-port N                  the EchoLink audio port: 5198, or 0 for any
-  --input-wav PATH                8 kHz mono, transmitted once
+  --input-wav PATH                8 kHz mono linear PCM, transmitted once
   --output-wav PATH               receives what is heard`;
 
 const OPTION_NAMES = [...new Set(USAGE.match(/(?<=--)[a-z][a-z-]+/g))];
@@ -24,6 +24,7 @@ const CALLSIGN_PATTERN =
 const MAX_DURATION_SEC = 7 * 24 * 3600;
 const MAX_DMR_ID = 0xffffff;
 const MAX_DMR_ID_SUFFIX = 99;
+const MAX_USERNAME_LENGTH = 80;
 const MAX_LOCAL_PORT = 65534;
 
 function parseInteger(text, minValue, maxValue) {
@@ -60,12 +61,17 @@ function assertConsistentOptions({callsign, inputWavPath, outputWavPath}) {
 
 /** Throws an Error that names the first missing or invalid option. */
 export function parseHeadlessOptions(args) {
-  const {values} = parseArgs({
+  const {values, positionals} = parseArgs({
     args,
+    allowPositionals: true,
     options: Object.fromEntries(
       OPTION_NAMES.map(name => [name, {type: 'string'}]),
     ),
   });
+  if (positionals.length > 0) {
+    // The argument is not quoted, because it may be the rest of a password.
+    throw new Error('An argument has no option; quote values that have spaces');
+  }
 
   function readOption(name, parse, expectation, isRequired = false) {
     if (values[name] === undefined) {
@@ -119,7 +125,11 @@ export function parseHeadlessOptions(args) {
     callsign: readOption('callsign', parseCallsign, 'a callsign'),
     dmrId: readInteger('dmr-id', 1, MAX_DMR_ID),
     dmrIdSuffix: readInteger('dmr-id-suffix', 1, MAX_DMR_ID_SUFFIX),
-    username: values.username,
+    username: readOption(
+      'username',
+      text => (text.length <= MAX_USERNAME_LENGTH ? text : null),
+      `at most ${MAX_USERNAME_LENGTH} characters`,
+    ),
     password: values.password,
     authUrl: readOption(
       'auth-url',

@@ -1,8 +1,8 @@
 import {ConnectionEvent, ConnectionState} from '../../src/radio/constants';
 import {createFakeAudioInput} from '../fakes/createFakeAudioInput';
-import {readWavFile} from '../readWavFile';
 import {createHeadlessConnection} from './createHeadlessConnection';
 import {openWavWriter} from './openWavWriter';
+import {readInputWav} from './readInputWav';
 
 const PTT_SOURCE = 'headless';
 /** Some servers accept voice only a moment after they confirm the link. */
@@ -12,7 +12,7 @@ const PTT_RETRY_INTERVAL_MS = 100;
 function reportChanges(connection, onReport) {
   let lastReportText = null;
 
-  function report() {
+  function reportStatus() {
     const {state, error} = connection.status.getValue();
     const talker = connection.talker.getValue();
     const fields = {
@@ -26,10 +26,10 @@ function reportChanges(connection, onReport) {
     }
   }
 
-  connection.status.subscribe(report);
-  connection.on(ConnectionEvent.TALKER_START, report);
-  connection.on(ConnectionEvent.TALKER_UPDATE, report);
-  connection.on(ConnectionEvent.TALKER_END, report);
+  connection.status.subscribe(reportStatus);
+  connection.on(ConnectionEvent.TALKER_START, reportStatus);
+  connection.on(ConnectionEvent.TALKER_UPDATE, reportStatus);
+  connection.on(ConnectionEvent.TALKER_END, reportStatus);
 }
 
 /** Tries PTT until it is accepted. Returns a function that stops trying. */
@@ -71,7 +71,7 @@ async function waitForEnd(connection, {durationSec, signal}) {
  */
 export async function runHeadlessClient(options, onReport) {
   const {network, targetId, server, inputWavPath, outputWavPath} = options;
-  const inputSamples = inputWavPath ? readWavFile(inputWavPath) : null;
+  const inputSamples = inputWavPath ? readInputWav(inputWavPath) : null;
   const wavWriter = outputWavPath ? openWavWriter(outputWavPath) : null;
   const audioInput = createFakeAudioInput();
   const connection = createHeadlessConnection(options, audioInput);

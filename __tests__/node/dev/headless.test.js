@@ -1,4 +1,7 @@
+import {writeFileSync} from 'node:fs';
+import {WaveFile} from 'wavefile';
 import {parseHeadlessOptions} from '../../../dev/headless/parseHeadlessOptions';
+import {readInputWav} from '../../../dev/headless/readInputWav';
 import {readWavFile} from '../../../dev/readWavFile';
 import {
   LOCAL_PASSWORD,
@@ -100,6 +103,7 @@ test.each([
     {callsign: 'N0CALL', 'input-wav': 'a.wav', 'output-wav': './a.wav'},
     '--output-wav would overwrite --input-wav',
   ],
+  [{username: 'u'.repeat(81)}, '--username must be at most 80 characters'],
 ])('rejects the options %j', (options, message) => {
   const args = formatArguments({
     network: 'M17',
@@ -110,4 +114,37 @@ test.each([
   });
 
   expect(() => parseHeadlessOptions(args)).toThrow(message);
+});
+
+test('does not print the rest of an unquoted password', () => {
+  expect(() => parseHeadlessOptions(['--password', 'my', 'secret'])).toThrow(
+    /^An argument has no option; quote values that have spaces$/,
+  );
+});
+
+describe('input file', () => {
+  const directory = createTemporaryDirectory();
+  afterAll(directory.remove);
+
+  function createWavBytes(sampleRate, bitDepth, samples) {
+    const file = new WaveFile();
+    file.fromScratch(1, sampleRate, bitDepth, samples);
+    return file.toBuffer();
+  }
+
+  test.each([
+    ['text', Buffer.from('hello'), 'must be a WAV file with linear PCM'],
+    [
+      'µ-law',
+      createWavBytes(8000, '8m', [1, 2]),
+      'must be a WAV file with linear PCM',
+    ],
+    ['48 kHz', createWavBytes(48000, '16', [1, 2]), 'must be 8000 Hz mono'],
+    ['empty', createWavBytes(8000, '16', []), 'must last above 0'],
+  ])('is refused if it is %s', (name, bytes, message) => {
+    const filePath = directory.getPath(`${name}.wav`);
+    writeFileSync(filePath, bytes);
+
+    expect(() => readInputWav(filePath)).toThrow(`${filePath} ${message}`);
+  });
 });

@@ -5,6 +5,8 @@ import {SAMPLE_RATE} from '../constants';
 // would fold into that band, so its filter is much shorter.
 const LAST_STAGE_ZERO_CROSSINGS = 12;
 const EARLY_STAGE_ZERO_CROSSINGS = 4;
+/** Divides both filter lengths. */
+const TAPS_PER_PASS = 4;
 
 /**
  * Returns one side of a Hamming-windowed sinc filter with its cutoff at the
@@ -22,21 +24,38 @@ function designLowPass(factor, zeroCrossingCount) {
       weights.push(sinc * window);
     }
   }
-  return {radius, offsets, weights};
+  return {factor, radius, offsets, weights};
 }
 
-function filterSamples(input, outputCount, factor, lowPass) {
-  const {radius, offsets, weights} = lowPass;
-  const tapCount = offsets.length;
-  const output = new Float32Array(outputCount);
+/** Takes four taps per pass, because array access dominates on Hermes. */
+function addTaps(input, output, {factor, radius, offsets, weights}, firstTap) {
+  const offset0 = offsets[firstTap];
+  const offset1 = offsets[firstTap + 1];
+  const offset2 = offsets[firstTap + 2];
+  const offset3 = offsets[firstTap + 3];
+  const weight0 = weights[firstTap];
+  const weight1 = weights[firstTap + 1];
+  const weight2 = weights[firstTap + 2];
+  const weight3 = weights[firstTap + 3];
+  const outputCount = output.length;
   for (let index = 0; index < outputCount; index++) {
     const center = radius + index * factor;
-    let sum = input[center] / factor;
-    for (let tap = 0; tap < tapCount; tap++) {
-      const offset = offsets[tap];
-      sum += weights[tap] * (input[center - offset] + input[center + offset]);
-    }
-    output[index] = sum;
+    output[index] +=
+      weight0 * (input[center - offset0] + input[center + offset0]) +
+      weight1 * (input[center - offset1] + input[center + offset1]) +
+      weight2 * (input[center - offset2] + input[center + offset2]) +
+      weight3 * (input[center - offset3] + input[center + offset3]);
+  }
+}
+
+function filterSamples(input, outputCount, lowPass) {
+  const {factor, radius, offsets} = lowPass;
+  const output = new Float32Array(outputCount);
+  for (let index = 0; index < outputCount; index++) {
+    output[index] = input[radius + index * factor] / factor;
+  }
+  for (let tap = 0; tap < offsets.length; tap += TAPS_PER_PASS) {
+    addTaps(input, output, lowPass, tap);
   }
   return output;
 }
@@ -59,7 +78,7 @@ function createStage(factor, zeroCrossingCount) {
     }
     input.set(samples, storedCount);
     const outputCount = Math.floor((inputCount - historyLength) / factor);
-    const output = filterSamples(input, outputCount, factor, lowPass);
+    const output = filterSamples(input, outputCount, lowPass);
     input.copyWithin(0, outputCount * factor, inputCount);
     storedCount = inputCount - outputCount * factor;
     return output;

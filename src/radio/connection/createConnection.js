@@ -135,6 +135,7 @@ export function createConnection({
         emit,
         emitAudio: (event, samples) => emitter.emit(event, samples),
         onLevel: level.setValue,
+        onCaptureTimeout: gate.reportMicrophoneFailure,
       });
     } else {
       session?.close();

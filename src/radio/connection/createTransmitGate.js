@@ -13,13 +13,12 @@ export function createTransmitGate({
   onMicrophoneFailure,
 }) {
   let hasMicrophoneFailed = false;
-  const consumer = {
-    onSamples,
-    onError() {
-      hasMicrophoneFailed = true;
-      onMicrophoneFailure();
-    },
-  };
+  const consumer = {onSamples, onError: reportMicrophoneFailure};
+
+  function reportMicrophoneFailure() {
+    hasMicrophoneFailed = true;
+    onMicrophoneFailure();
+  }
 
   /** Returns a GateReason, or null if `target` is null or may be keyed. */
   function getReason(target) {
@@ -35,6 +34,7 @@ export function createTransmitGate({
 
   return {
     getReason,
+    reportMicrophoneFailure,
     openMicrophone: () => microphone.addConsumer(consumer),
     closeMicrophone: () => microphone.removeConsumer(consumer),
 

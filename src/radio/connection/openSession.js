@@ -20,6 +20,7 @@ export function openSession({
   emit,
   emitAudio,
   onLevel,
+  onCaptureTimeout,
 }) {
   const network = getNetwork(target.network);
   // Loads the codec and its tables now, so that the first key-up does not wait.
@@ -73,6 +74,7 @@ export function openSession({
         emit(ConnectionEvent.TIMEOUT_WARNING, {
           remainingSec: TIMEOUT_WARNING_SEC,
         }),
+      onCaptureTimeout,
       onEnd(summary) {
         hangTimeEndsAt = Date.now() + (client.hangTimeMs ?? 0);
         receiver.setMuted(false);

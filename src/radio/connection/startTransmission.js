@@ -1,6 +1,7 @@
 import {createCapturePipeline} from '../audio/createCapturePipeline';
 import {Tone} from '../audio/tones';
 import {TIMEOUT_WARNING_SEC, UnkeyReason} from '../constants';
+import {createWatchdog} from '../createWatchdog';
 import {createBurstLimiter} from './createBurstLimiter';
 
 const DEFAULT_TIMEOUT_SEC = 180;
@@ -8,6 +9,8 @@ const DEFAULT_TIMEOUT_SEC = 180;
 const RELEASE_TAIL_MS = 60;
 /** Ends a release tail that the microphone does not deliver. */
 const TAIL_TIMEOUT_MS = 250;
+/** Longer than a Bluetooth microphone takes to start. */
+const CAPTURE_TIMEOUT_MS = 5000;
 
 /**
  * One transmission, from key-up to the protocol's terminator. This is the only
@@ -24,6 +27,7 @@ export function startTransmission({
   getSettings,
   onAudio,
   onWarning,
+  onCaptureTimeout,
   onEnd,
 }) {
   const timeoutMs = (getSettings().txTimeoutSec || DEFAULT_TIMEOUT_SEC) * 1000;
@@ -31,6 +35,7 @@ export function startTransmission({
   const startedAt = Date.now();
   const deadline = startedAt + timeoutMs;
   const admitAudio = createBurstLimiter();
+  const captureWatchdog = createWatchdog(CAPTURE_TIMEOUT_MS, onCaptureTimeout);
   let remainingTailMs = Infinity;
   let tailTimer = null;
   let hasWarned = false;
@@ -83,6 +88,7 @@ export function startTransmission({
     [warningTimer, timeoutTimer, tailTimer].forEach(timer =>
       clearTimeout(timer),
     );
+    captureWatchdog.stop();
     encoder.finish(sendTerminator);
     tonePlayer.play(reason === UnkeyReason.TIMEOUT ? Tone.TIMEOUT : Tone.STOP);
     onEnd({reason, startedAt, durationMs: Math.max(0, Date.now() - startedAt)});
@@ -105,6 +111,7 @@ export function startTransmission({
     if (hasEnded) {
       return;
     }
+    captureWatchdog.refresh();
     // The deadline is checked here too, since timers can stall in the background.
     const now = Date.now();
     if (now >= deadline) {
@@ -128,6 +135,7 @@ export function startTransmission({
   const warningTimer = setTimeout(warnOfTimeout, warningDelayMs);
   const timeoutTimer = setTimeout(() => abort(UnkeyReason.TIMEOUT), timeoutMs);
   const isKeyed = () => !hasEnded && remainingTailMs === Infinity;
+  captureWatchdog.refresh();
   playSuppressedTone(Tone.START);
   client.startTransmit();
 

@@ -11,6 +11,11 @@ import {listProxies} from './listProxies';
 const DIRECT_MIN_BUFFER_MS = 60;
 /** A proxy's TCP connection delivers audio in bursts. */
 const PROXY_MIN_BUFFER_MS = 280;
+const PROXY_ERROR_CODES = [
+  ErrorCode.PROXY_UNAVAILABLE,
+  ErrorCode.PROXY_LOGIN_REFUSED,
+  ErrorCode.PROXY_ACCESS_DENIED,
+];
 
 /** The busy flag can be minutes old, so it only explains a call that failed. */
 function explainCallFailure(error, route, record) {
@@ -47,8 +52,8 @@ export function createEchoLinkClient({
     }
   }
 
-  function getDirectRoute() {
-    return {
+  async function logInDirectly() {
+    const route = {
       sockets: platform.sockets,
       isTrusted: true,
       localPort: networkConfig.echoLinkLocalPort,
@@ -56,9 +61,37 @@ export function createEchoLinkClient({
       // Replies go to fixed ports, which a mobile network's NAT does not forward.
       noAnswerCode: ErrorCode.NO_DIRECT_ANSWER,
     };
+    return {route, record: await logInAndFindStation(route)};
   }
 
-  async function openProxyRoute() {
+  async function logInThroughProxy(proxy) {
+    let reportFailure;
+    const failure = new Promise((resolve, reject) => {
+      reportFailure = reject;
+    });
+    proxyConnection = createProxyConnection({
+      platform,
+      proxy,
+      callsign,
+      onFailure: error => reportFailure(error),
+    });
+    const route = {
+      sockets: proxyConnection.sockets,
+      isTrusted: !proxy.isPublic,
+      localPort: AUDIO_PORT,
+      stationPort: AUDIO_PORT,
+      noAnswerCode: ErrorCode.NO_ANSWER,
+    };
+    // A proxy's refusal arrives while the directory login is in progress.
+    const record = await Promise.race([
+      proxyConnection.open().then(() => logInAndFindStation(route)),
+      failure,
+    ]);
+    reportFailure = listener.onClose;
+    return {route, record};
+  }
+
+  async function logInThroughAnyProxy() {
     const proxies = await listProxies({
       setting: proxySetting,
       http: platform.http,
@@ -67,23 +100,14 @@ export function createEchoLinkClient({
     const failures = [];
     for (const proxy of proxies) {
       assertNotDisconnected();
-      proxyConnection = createProxyConnection({
-        platform,
-        proxy,
-        callsign,
-        onFailure: listener.onClose,
-      });
       try {
-        await proxyConnection.open();
-        return {
-          sockets: proxyConnection.sockets,
-          isTrusted: !proxy.isPublic,
-          localPort: AUDIO_PORT,
-          stationPort: AUDIO_PORT,
-          noAnswerCode: ErrorCode.NO_ANSWER,
-        };
+        return await logInThroughProxy(proxy);
       } catch (error) {
+        if (!proxySetting.isPublic || !PROXY_ERROR_CODES.includes(error.code)) {
+          throw error;
+        }
         failures.push(error.message);
+        await directory?.close();
       }
     }
     throw new CodedError(
@@ -149,8 +173,10 @@ export function createEchoLinkClient({
     minBufferMs: proxySetting ? PROXY_MIN_BUFFER_MS : DIRECT_MIN_BUFFER_MS,
 
     async connect() {
-      const route = proxySetting ? await openProxyRoute() : getDirectRoute();
-      await callStation(route, await logInAndFindStation(route));
+      const {route, record} = await (proxySetting
+        ? logInThroughAnyProxy()
+        : logInDirectly());
+      await callStation(route, record);
     },
 
     async disconnect() {
