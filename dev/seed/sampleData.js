@@ -1,6 +1,6 @@
 import {getNetwork} from '../../src/radio/networks';
 import {SecretName} from '../../src/services/constants';
-import {HOUR_MS, MINUTE_MS} from '../../src/services/durations';
+import {HOUR_MS, MINUTE_MS} from '../../src/utils/durations';
 import {getQrzKey} from '../apis/qrzKeys';
 import {createSampleSites} from '../apis/sampleSites';
 import {LOCAL_SERVERS} from '../reflectors/localServers';

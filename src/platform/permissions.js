@@ -6,7 +6,7 @@ import {
   requestMultiple,
   requestNotifications,
 } from 'react-native-permissions';
-import {createTaskQueue} from '../services/createTaskQueue';
+import {createTaskQueue} from '../utils/createTaskQueue';
 
 const ANDROID_12_API_LEVEL = 31;
 const REFUSALS_BY_PRIORITY = ['unavailable', 'blocked', 'denied'];

@@ -1,5 +1,4 @@
-const createEnum = (...names) =>
-  Object.freeze(Object.fromEntries(names.map(name => [name, name])));
+import {createEnum} from '../utils/createEnum';
 
 export const ErrorCode = createEnum(
   // Any server call

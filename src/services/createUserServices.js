@@ -1,5 +1,4 @@
 import {createAwardsService} from './awards/createAwardsService';
-import {createStoredValue} from './createStoredValue';
 import {createCredentialsService} from './credentials/createCredentialsService';
 import {createSavedServersService} from './credentials/createSavedServersService';
 import {getCredential} from './credentials/getCredential';
@@ -25,10 +24,11 @@ import {createReportInboxService} from './reports/createReportInboxService';
 import {createReportsService} from './reports/createReportsService';
 import {createDeviceSettingsService} from './settings/createDeviceSettingsService';
 import {createSettingsService} from './settings/createSettingsService';
+import {createStoredValue} from './storage/createStoredValue';
+import {getUserPath} from './storage/userStorage';
 import {createFirestoreRemote} from './sync/createFirestoreRemote';
 import {createRecordStore} from './sync/createRecordStore';
 import {createSyncEngine} from './sync/createSyncEngine';
-import {getUserPath} from './userStorage';
 
 // A collection syncs once it is named here and has a rule in firestore.rules.
 const STARTUP_COLLECTION_NAMES = [

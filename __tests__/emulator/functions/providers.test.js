@@ -7,7 +7,7 @@ import {
 } from '../../../dev/reflectors/localServers';
 import {getNetwork, NETWORKS} from '../../../src/radio/networks';
 import {DirectoryId, SecretName} from '../../../src/services/constants';
-import {DAY_MS} from '../../../src/services/durations';
+import {DAY_MS} from '../../../src/utils/durations';
 import {admin, ports, startNewUser} from '../../helpers/emulatorClients';
 
 describe('directories', () => {

@@ -1,9 +1,9 @@
 import {createFakeDataPlatform} from '../../../dev/fakes/createFakeDataPlatform';
 import {waitForValue, waitUntilSynced} from '../../../dev/waitForValue';
-import {DAY_MS} from '../../../src/services/durations';
 import {createFirestoreRemote} from '../../../src/services/sync/createFirestoreRemote';
 import {createSyncEngine} from '../../../src/services/sync/createSyncEngine';
 import {createScheduler} from '../../../src/utils/createScheduler';
+import {DAY_MS} from '../../../src/utils/durations';
 import {
   admin,
   startNewUser,

@@ -3,7 +3,7 @@ import {createFakeDataPlatform} from '../../../dev/fakes/createFakeDataPlatform'
 import {createFakeNotifications} from '../../../dev/fakes/createFakeNotifications';
 import bundledNets from '../../../functions/data/nets.json';
 import {getNetwork} from '../../../src/radio/networks';
-import {DAY_MS, MINUTE_MS} from '../../../src/services/durations';
+import {DAY_MS, MINUTE_MS} from '../../../src/utils/durations';
 import {netSchema} from '../../../src/utils/schemas';
 import {
   openTestServices,

@@ -1,6 +1,6 @@
 import {AppState} from 'react-native';
-import {createTaskQueue} from '../../services/createTaskQueue';
 import {createObservable} from '../../utils/createObservable';
+import {createTaskQueue} from '../../utils/createTaskQueue';
 import {createRouteSelector} from './routes';
 
 /**

@@ -26,8 +26,8 @@ import {
   assertOnline,
   createFunctionCaller,
 } from '../firebase/createFunctionCaller';
-import {parseInput} from '../parseInput';
-import {eraseUserStorage} from '../userStorage';
+import {eraseUserStorage} from '../storage/userStorage';
+import {parseInput} from '../validation/parseInput';
 import {createSession} from './createSession';
 
 /** Sign-in, the profile, the password and account deletion. */

@@ -1,9 +1,9 @@
 import {doc, getDocFromServer} from 'firebase/firestore';
 import {createObservable} from '../../utils/createObservable';
 import {AccountStatus} from '../constants';
-import {createStoredValue} from '../createStoredValue';
 import {listenWithRetry} from '../firebase/listenWithRetry';
 import {onServerSnapshot} from '../firebase/onServerSnapshot';
+import {createStoredValue} from '../storage/createStoredValue';
 
 const LOADING_STATE = {
   status: AccountStatus.LOADING,

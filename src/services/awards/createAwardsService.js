@@ -1,7 +1,7 @@
 import {createObservable} from '../../utils/createObservable';
+import {deriveObservable} from '../../utils/deriveObservable';
+import {omitEmptyFields} from '../../utils/omitEmptyFields';
 import {AwardKind} from '../constants';
-import {deriveObservable} from '../deriveObservable';
-import {omitEmptyFields} from '../omitEmptyFields';
 
 const SECONDS_PER_HOUR = 3600;
 

@@ -3,7 +3,7 @@ import {createObservable} from '../../utils/createObservable';
 import {registerSecret} from '../../utils/redactSecrets';
 import {credentialSchema} from '../../utils/schemas';
 import {ErrorCode} from '../constants';
-import {parseInput} from '../parseInput';
+import {parseInput} from '../validation/parseInput';
 import {decryptText, encryptText} from './encryption';
 
 /** Named secrets. `collection` holds only ciphertext; plaintext exists only in memory. */

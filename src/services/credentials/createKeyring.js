@@ -1,7 +1,7 @@
 import {doc, runTransaction} from 'firebase/firestore';
 import {createObservable} from '../../utils/createObservable';
 import {registerSecret} from '../../utils/redactSecrets';
-import {getUserPath} from '../userStorage';
+import {getUserPath} from '../storage/userStorage';
 import {generateDataKey, unwrapDataKey, wrapDataKey} from './encryption';
 
 const EMPTY_KEYS = {version: 1, currentKeyId: null, keysById: {}};

@@ -1,14 +1,14 @@
 import uuid from 'react-native-uuid';
 import {getDefaultPort} from '../../radio/networks';
+import {compareBy} from '../../utils/compareBy';
+import {deriveObservable} from '../../utils/deriveObservable';
+import {omitEmptyFields} from '../../utils/omitEmptyFields';
 import {savedServerSchema} from '../../utils/schemas';
 import {
   formatServerAddress,
   parseServerAddress,
 } from '../../utils/serverAddress';
-import {compareBy} from '../compareBy';
-import {deriveObservable} from '../deriveObservable';
-import {omitEmptyFields} from '../omitEmptyFields';
-import {parseInput} from '../parseInput';
+import {parseInput} from '../validation/parseInput';
 
 const getSecretName = serverId => `server-${serverId}`;
 

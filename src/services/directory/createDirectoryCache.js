@@ -1,5 +1,5 @@
 import {decodeDirectoryRow} from '../../utils/schemas';
-import {createStoredValue} from '../createStoredValue';
+import {createStoredValue} from '../storage/createStoredValue';
 import {createDirectoryIndex} from './createDirectoryIndex';
 
 const ROWS_PER_YIELD_CHECK = 200;

@@ -1,7 +1,7 @@
+import {forEachBatch} from '../../utils/forEachBatch';
 import {createSearchKey, getSearchTerms} from '../../utils/search';
+import {splitIntoBatches} from '../../utils/splitIntoBatches';
 import {DirectorySort} from '../constants';
-import {forEachBatch} from '../forEachBatch';
-import {splitIntoBatches} from '../splitIntoBatches';
 import {createRowFilter} from './createRowFilter';
 
 const ROWS_PER_FILTER = 2000;

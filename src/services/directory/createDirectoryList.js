@@ -1,7 +1,7 @@
 import {createObservable} from '../../utils/createObservable';
+import {shareConcurrentCalls} from '../../utils/shareConcurrentCalls';
+import {updateObservable} from '../../utils/updateObservable';
 import {LoadStatus} from '../constants';
-import {shareConcurrentCalls} from '../shareConcurrentCalls';
-import {updateObservable} from '../updateObservable';
 import {createDirectoryCache} from './createDirectoryCache';
 
 export const INITIAL_LIST_STATE = {

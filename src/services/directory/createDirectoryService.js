@@ -1,5 +1,5 @@
 import {CodedError} from '../../utils/CodedError';
-import {onReconnect} from '../onReconnect';
+import {onReconnect} from '../../utils/onReconnect';
 import {createDirectoryList} from './createDirectoryList';
 import {createSavedServerList} from './createSavedServerList';
 

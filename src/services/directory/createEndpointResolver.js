@@ -1,6 +1,6 @@
 import {CodedError} from '../../utils/CodedError';
+import {compareBy} from '../../utils/compareBy';
 import {parseServerAddress} from '../../utils/serverAddress';
-import {compareBy} from '../compareBy';
 import {DirectoryId, ErrorCode} from '../constants';
 import {getListedId} from './getListedId';
 

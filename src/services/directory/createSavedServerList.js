@@ -1,6 +1,6 @@
-import {compareBy} from '../compareBy';
+import {compareBy} from '../../utils/compareBy';
+import {deriveObservable} from '../../utils/deriveObservable';
 import {LoadStatus} from '../constants';
-import {deriveObservable} from '../deriveObservable';
 import {createDirectoryIndex} from './createDirectoryIndex';
 import {INITIAL_LIST_STATE} from './createDirectoryList';
 

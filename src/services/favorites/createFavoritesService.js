@@ -2,9 +2,9 @@ import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
 import {generateKeyBetween, generateNKeysBetween} from 'fractional-indexing';
 import {getTargetKey} from '../../radio/networks';
-import {compareBy} from '../compareBy';
-import {deriveObservable} from '../deriveObservable';
-import {omitEmptyFields} from '../omitEmptyFields';
+import {compareBy} from '../../utils/compareBy';
+import {deriveObservable} from '../../utils/deriveObservable';
+import {omitEmptyFields} from '../../utils/omitEmptyFields';
 
 const MAX_NAME_LENGTH = 120;
 const MAX_SORT_KEY_LENGTH = 64;

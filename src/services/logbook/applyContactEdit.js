@@ -1,7 +1,7 @@
+import {MINUTE_MS} from '../../utils/durations';
 import {contactSchema} from '../../utils/schemas';
 import {UploadState} from '../constants';
-import {MINUTE_MS} from '../durations';
-import {parseInput} from '../parseInput';
+import {parseInput} from '../validation/parseInput';
 import {getExtraFields} from './adif/formatAdif';
 import {completeContact} from './completeContact';
 

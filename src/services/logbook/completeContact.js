@@ -1,7 +1,7 @@
 import uuid from 'react-native-uuid';
 import {getGridDistanceKm} from '../../utils/gridSquare';
+import {omitEmptyFields} from '../../utils/omitEmptyFields';
 import {findCountry} from '../lookup/findCountry';
-import {omitEmptyFields} from '../omitEmptyFields';
 
 /**
  * Returns a contact made of `fields`, its id and what follows from them: country

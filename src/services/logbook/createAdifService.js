@@ -1,7 +1,7 @@
 import {Buffer} from 'buffer';
 import moment from 'moment';
-import {forEachBatch} from '../forEachBatch';
-import {getUserPath, throwStorageError} from '../userStorage';
+import {forEachBatch} from '../../utils/forEachBatch';
+import {getUserPath, throwStorageError} from '../storage/userStorage';
 import {formatAdifHeader, formatAdifRecord} from './adif/formatAdif';
 import {
   assertImportableSize,

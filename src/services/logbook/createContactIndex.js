@@ -1,6 +1,6 @@
 import {getNetwork} from '../../radio/networks';
+import {getUtcDayStart} from '../../utils/durations';
 import {createSearchKey, filterByQuery} from '../../utils/search';
-import {getUtcDayStart} from '../durations';
 import {createTimeline} from './createTimeline';
 
 const AWARD_GRID_LENGTH = 4;

@@ -1,4 +1,4 @@
-import {HOUR_MS, MINUTE_MS} from '../durations';
+import {HOUR_MS, MINUTE_MS} from '../../utils/durations';
 import {getComparableMode} from './adif/modes';
 
 const DUPLICATE_WINDOW_MS = 2 * MINUTE_MS;

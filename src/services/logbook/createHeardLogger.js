@@ -1,11 +1,11 @@
 import {getNetwork} from '../../radio/networks';
 import {removeStationSuffix} from '../../utils/callsign';
+import {createTaskQueue} from '../../utils/createTaskQueue';
+import {HOUR_MS, SECOND_MS} from '../../utils/durations';
 import {
   MAX_CONTACT_LENGTHS,
   STATION_CALLSIGN_PATTERN,
 } from '../../utils/schemas';
-import {createTaskQueue} from '../createTaskQueue';
-import {HOUR_MS, SECOND_MS} from '../durations';
 import {createContact} from './applyContactEdit';
 
 // A station that speaks again on the same target within a long net is one contact.

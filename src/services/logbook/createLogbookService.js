@@ -1,6 +1,6 @@
 import {createObservable} from '../../utils/createObservable';
+import {forEachBatch} from '../../utils/forEachBatch';
 import {UploadState} from '../constants';
-import {forEachBatch} from '../forEachBatch';
 import {applyContactEdit, createContact} from './applyContactEdit';
 import {completeContact} from './completeContact';
 import {createContactIndex} from './createContactIndex';

@@ -1,8 +1,8 @@
 import {CodedError} from '../../utils/CodedError';
+import {omitEmptyFields} from '../../utils/omitEmptyFields';
 import {MAX_UPLOAD_BATCH_SIZE} from '../../utils/schemas';
+import {splitIntoBatches} from '../../utils/splitIntoBatches';
 import {ErrorCode, SecretName, UploadState} from '../constants';
-import {omitEmptyFields} from '../omitEmptyFields';
-import {splitIntoBatches} from '../splitIntoBatches';
 import {formatAdifRecord, getExtraFields} from './adif/formatAdif';
 
 // QRZ derives the band from an imported frequency, which a default would contradict.

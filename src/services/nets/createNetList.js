@@ -1,9 +1,9 @@
 import {createObservable} from '../../utils/createObservable';
+import {MINUTE_MS} from '../../utils/durations';
+import {onReconnect} from '../../utils/onReconnect';
+import {shareConcurrentCalls} from '../../utils/shareConcurrentCalls';
+import {updateObservable} from '../../utils/updateObservable';
 import {LoadStatus} from '../constants';
-import {MINUTE_MS} from '../durations';
-import {onReconnect} from '../onReconnect';
-import {shareConcurrentCalls} from '../shareConcurrentCalls';
-import {updateObservable} from '../updateObservable';
 
 const MAX_AGE_MS = 15 * MINUTE_MS;
 

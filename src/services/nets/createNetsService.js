@@ -1,13 +1,13 @@
 import moment from 'moment-timezone';
 import uuid from 'react-native-uuid';
 import {getNetwork} from '../../radio/networks';
+import {deriveObservable} from '../../utils/deriveObservable';
+import {DAY_MS} from '../../utils/durations';
+import {omitEmptyFields} from '../../utils/omitEmptyFields';
 import {netSchema} from '../../utils/schemas';
 import {filterByQuery} from '../../utils/search';
-import {deriveObservable} from '../deriveObservable';
 import {getListedId} from '../directory/getListedId';
-import {DAY_MS} from '../durations';
-import {omitEmptyFields} from '../omitEmptyFields';
-import {createInputError, parseInput} from '../parseInput';
+import {createInputError, parseInput} from '../validation/parseInput';
 import {listOccurrences} from './occurrences';
 
 // A week that ends daylight saving time is an hour longer than 7 days.

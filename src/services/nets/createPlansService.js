@@ -1,9 +1,9 @@
 import uuid from 'react-native-uuid';
+import {compareBy} from '../../utils/compareBy';
+import {deriveObservable} from '../../utils/deriveObservable';
+import {omitEmptyFields} from '../../utils/omitEmptyFields';
 import {planSchema} from '../../utils/schemas';
-import {compareBy} from '../compareBy';
-import {deriveObservable} from '../deriveObservable';
-import {omitEmptyFields} from '../omitEmptyFields';
-import {parseInput} from '../parseInput';
+import {parseInput} from '../validation/parseInput';
 
 /** A plan outlives its net's removal or change of day; `net` or `startsAt` is then null. */
 export function createPlansService({collection, nets}) {

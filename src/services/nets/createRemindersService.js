@@ -1,12 +1,12 @@
 import {getNetwork} from '../../radio/networks';
+import {compareBy} from '../../utils/compareBy';
 import {createObservable} from '../../utils/createObservable';
+import {createTaskQueue} from '../../utils/createTaskQueue';
+import {deriveObservable} from '../../utils/deriveObservable';
+import {MINUTE_MS} from '../../utils/durations';
 import {reminderSchema} from '../../utils/schemas';
-import {compareBy} from '../compareBy';
 import {ReminderWarning} from '../constants';
-import {createTaskQueue} from '../createTaskQueue';
-import {deriveObservable} from '../deriveObservable';
-import {MINUTE_MS} from '../durations';
-import {parseInput} from '../parseInput';
+import {parseInput} from '../validation/parseInput';
 
 // Android keeps at most 50 scheduled notifications, and iOS 64.
 const MAX_SCHEDULED_COUNT = 50;

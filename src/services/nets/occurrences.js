@@ -1,8 +1,8 @@
 import moment from 'moment-timezone';
 import {getNetwork} from '../../radio/networks';
+import {compareBy} from '../../utils/compareBy';
+import {DAY_MS, getUtcDayStart, MINUTE_MS} from '../../utils/durations';
 import {createSearchKey} from '../../utils/search';
-import {compareBy} from '../compareBy';
-import {DAY_MS, getUtcDayStart, MINUTE_MS} from '../durations';
 
 // How long a net without a stated duration counts as on the air.
 const DEFAULT_DURATION_MIN = 60;

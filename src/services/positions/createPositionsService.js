@@ -1,15 +1,15 @@
 import {getBaseCallsign, removeStationSuffix} from '../../utils/callsign';
+import {compareBy} from '../../utils/compareBy';
 import {createObservable} from '../../utils/createObservable';
+import {MINUTE_MS} from '../../utils/durations';
 import {
   HEARD_STATION_LIFETIME_MS,
   heardStationSchema,
   MAX_REPORTED_STATION_COUNT,
 } from '../../utils/schemas';
-import {compareBy} from '../compareBy';
+import {shareConcurrentCalls} from '../../utils/shareConcurrentCalls';
+import {updateObservable} from '../../utils/updateObservable';
 import {LoadStatus} from '../constants';
-import {MINUTE_MS} from '../durations';
-import {shareConcurrentCalls} from '../shareConcurrentCalls';
-import {updateObservable} from '../updateObservable';
 
 const REPORT_INTERVAL_MS = MINUTE_MS;
 const POLL_INTERVAL_MS = MINUTE_MS;

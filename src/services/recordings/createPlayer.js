@@ -1,9 +1,9 @@
-import {SAMPLE_RATE, SAMPLES_PER_MS} from '../../radio/constants';
 import {convertBytesToSamples, WAV_HEADER_LENGTH} from '../../radio/audio/wav';
+import {SAMPLE_RATE, SAMPLES_PER_MS} from '../../radio/constants';
 import {CodedError} from '../../utils/CodedError';
 import {createObservable} from '../../utils/createObservable';
+import {updateObservable} from '../../utils/updateObservable';
 import {ErrorCode} from '../constants';
-import {updateObservable} from '../updateObservable';
 import {BYTES_PER_SAMPLE} from './constants';
 
 const IDLE_STATE = {recordingId: null, isPlaying: false, positionSec: 0};

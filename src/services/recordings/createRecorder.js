@@ -1,8 +1,8 @@
 import {convertSamplesToBytes} from '../../radio/audio/wav';
 import {createObservable} from '../../utils/createObservable';
-import {createTaskQueue} from '../createTaskQueue';
-import {SECOND_MS} from '../durations';
-import {createStorageError} from '../userStorage';
+import {createTaskQueue} from '../../utils/createTaskQueue';
+import {SECOND_MS} from '../../utils/durations';
+import {createStorageError} from '../storage/userStorage';
 import {createMixer} from './createMixer';
 
 const IDLE_STATE = {isRecording: false, startedAt: null};

@@ -5,11 +5,11 @@ import {
   getWavDurationMs,
   WAV_HEADER_LENGTH,
 } from '../../radio/audio/wav';
+import {compareBy} from '../../utils/compareBy';
 import {createObservable} from '../../utils/createObservable';
-import {compareBy} from '../compareBy';
-import {deriveObservable} from '../deriveObservable';
-import {SECOND_MS} from '../durations';
-import {getUserPath, throwStorageError} from '../userStorage';
+import {deriveObservable} from '../../utils/deriveObservable';
+import {SECOND_MS} from '../../utils/durations';
+import {getUserPath, throwStorageError} from '../storage/userStorage';
 import {BYTES_PER_SAMPLE} from './constants';
 
 /**

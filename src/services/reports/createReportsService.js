@@ -1,11 +1,11 @@
 import uuid from 'react-native-uuid';
+import {compareBy} from '../../utils/compareBy';
+import {deriveObservable} from '../../utils/deriveObservable';
+import {omitEmptyFields} from '../../utils/omitEmptyFields';
 import {redactKnownSecrets} from '../../utils/redactSecrets';
 import {bugReportSchema, MAX_DIAGNOSTIC_LOG_LENGTH} from '../../utils/schemas';
-import {compareBy} from '../compareBy';
 import {ReportStatus} from '../constants';
-import {deriveObservable} from '../deriveObservable';
-import {omitEmptyFields} from '../omitEmptyFields';
-import {parseInput} from '../parseInput';
+import {parseInput} from '../validation/parseInput';
 
 /** The user's bug reports. Replies arrive through sync. */
 export function createReportsService({

@@ -1,6 +1,6 @@
+import {deriveObservable} from '../../utils/deriveObservable';
 import {settingsSchema} from '../../utils/schemas';
-import {deriveObservable} from '../deriveObservable';
-import {parseInput} from '../parseInput';
+import {parseInput} from '../validation/parseInput';
 import {DEFAULT_SETTINGS} from './constants';
 
 /**

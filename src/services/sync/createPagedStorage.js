@@ -1,5 +1,5 @@
-import {splitIntoBatches} from '../splitIntoBatches';
-import {listKeys} from '../userStorage';
+import {splitIntoBatches} from '../../utils/splitIntoBatches';
+import {listKeys} from '../storage/userStorage';
 import {createShardedMap} from './createShardedMap';
 
 const FORMAT_VERSION = 1;

@@ -1,6 +1,6 @@
 import {createObservable} from '../../utils/createObservable';
-import {createTaskQueue} from '../createTaskQueue';
-import {createStorageError} from '../userStorage';
+import {createTaskQueue} from '../../utils/createTaskQueue';
+import {createStorageError} from '../storage/userStorage';
 import {createPagedStorage} from './createPagedStorage';
 import {createShardedMap} from './createShardedMap';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import {compareBy} from '../../../../src/services/compareBy';
 import {createTimeline} from '../../../../src/services/logbook/createTimeline';
+import {compareBy} from '../../../../src/utils/compareBy';
 
 test('agrees with a sorted array after any insertions, replacements and removals', () => {
   const operations = fc.array(

@@ -1,5 +1,5 @@
 import {waitForValue} from '../../../../dev/waitForValue';
-import {DAY_MS} from '../../../../src/services/durations';
+import {DAY_MS} from '../../../../src/utils/durations';
 import {formatRecord} from '../../../helpers/adifRecords';
 import {
   openTestServices,

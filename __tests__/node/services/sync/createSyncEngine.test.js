@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import {createFakeDataPlatform} from '../../../../dev/fakes/createFakeDataPlatform';
 import {createDiagnosticLog} from '../../../../src/services/diagnostics/createDiagnosticLog';
-import {DAY_MS} from '../../../../src/services/durations';
 import {createSyncEngine} from '../../../../src/services/sync/createSyncEngine';
+import {DAY_MS} from '../../../../src/utils/durations';
 import {createMemoryServer} from '../../../helpers/createMemoryServer';
 import {IMMEDIATE_SCHEDULER} from '../../../helpers/openTestServices';
 

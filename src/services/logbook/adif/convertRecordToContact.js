@@ -1,3 +1,4 @@
+import {DAY_MS} from '../../../utils/durations';
 import {
   formatCallsign,
   formatGrid,
@@ -6,7 +7,6 @@ import {
   NETWORK_IDS,
 } from '../../../utils/schemas';
 import {SkipReason, UploadState} from '../../constants';
-import {DAY_MS} from '../../durations';
 import {convertFromAdifMode, getPropagationMode, P25} from './modes';
 import {parseAdifDate, parseAdifTime} from './times';
 

@@ -1,6 +1,6 @@
 import {Buffer} from 'buffer';
+import {omitEmptyFields} from '../../../utils/omitEmptyFields';
 import {UploadState} from '../../constants';
-import {omitEmptyFields} from '../../omitEmptyFields';
 import {
   convertFromAdifMode,
   convertToAdifMode,

@@ -1,4 +1,4 @@
-import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../durations';
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../utils/durations';
 
 // Logs that passed through a spreadsheet have separators, or lose a leading zero.
 const DATE_PATTERN =

@@ -1,5 +1,5 @@
-import {CodedError} from '../utils/CodedError';
-import {ErrorCode} from './constants';
+import {CodedError} from '../../utils/CodedError';
+import {ErrorCode} from '../constants';
 
 /** `message` is a sentence for the user about the input named `field`. */
 export function createInputError(field, message) {

@@ -1,4 +1,4 @@
-import {createTaskQueue} from './createTaskQueue';
+import {createTaskQueue} from '../../utils/createTaskQueue';
 import {throwStorageError} from './userStorage';
 
 const FORMAT_VERSION = 1;

@@ -1,4 +1,4 @@
-import {createObservable} from '../utils/createObservable';
+import {createObservable} from './createObservable';
 
 /**
  * A read-only observable of `computeValue()`, recomputed when any of `sources`

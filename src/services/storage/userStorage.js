@@ -1,9 +1,9 @@
 // Everything on the device that belongs to one user is under one key prefix and
 // one directory.
 
-import {CodedError} from '../utils/CodedError';
-import {splitIntoBatches} from './splitIntoBatches';
-import {ErrorCode} from './constants';
+import {CodedError} from '../../utils/CodedError';
+import {splitIntoBatches} from '../../utils/splitIntoBatches';
+import {ErrorCode} from '../constants';
 
 // Older Android versions allow 999 parameters in one SQLite statement.
 const MAX_KEYS_PER_CALL = 500;
