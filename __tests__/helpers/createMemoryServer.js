@@ -1,7 +1,8 @@
 import {ErrorCode} from '../../src/services/constants';
-import {isCursorAfter} from '../../src/services/sync/createPuller';
-import {MAX_CLOCK_SKEW_MS} from '../../src/services/sync/createPusher';
+import {isCursorAfter} from '../../src/services/sync/isCursorAfter';
 import {CodedError} from '../../src/utils/CodedError';
+
+const MAX_CLOCK_SKEW_MS = 300_000;
 
 /** One user's collections in memory, under the updatedAt conditions of firestore.rules. */
 export function createMemoryServer({isValidRecord = () => true} = {}) {

@@ -9,9 +9,9 @@ export function createScheduler() {
   let isPaused = false;
   let suspendedTasks = [];
 
-  function scheduleTask(resumeTask) {
+  function scheduleTask(resumeTask, isPausable) {
     setTimeout(() => {
-      if (isPaused) {
+      if (isPaused && isPausable) {
         suspendedTasks.push(resumeTask);
         return;
       }
@@ -23,13 +23,15 @@ export function createScheduler() {
   return {
     shouldYield: () => Date.now() - sliceStartedAt >= SLICE_DURATION_MS,
 
-    yieldThread: () => new Promise(scheduleTask),
+    /** Work that a save or a sign-out waits for passes `isPausable: false`. */
+    yieldThread: ({isPausable = true} = {}) =>
+      new Promise(resolve => scheduleTask(resolve, isPausable)),
 
-    /** While paused (during a transmission), work that yields stays suspended. */
+    /** While paused (during a transmission), pausable work that yields stays suspended. */
     setPaused(shouldPause) {
       isPaused = shouldPause;
       if (!isPaused) {
-        suspendedTasks.forEach(scheduleTask);
+        suspendedTasks.forEach(resumeTask => scheduleTask(resumeTask, true));
         suspendedTasks = [];
       }
     },

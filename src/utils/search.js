@@ -18,7 +18,7 @@ const UNDECOMPOSED_PATTERN = new RegExp(
 );
 
 /** Removes case and accents, so that "São" and "SAO" compare equal. */
-export function normalizeSearchText(text) {
+function normalizeSearchText(text) {
   const lowerCaseText = text.toLowerCase();
   if (!EXTENDED_CHARACTER_PATTERN.test(lowerCaseText)) {
     return lowerCaseText;

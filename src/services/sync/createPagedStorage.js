@@ -74,7 +74,7 @@ export function createPagedStorage({storage, keyPrefix, scheduler}) {
         const textsByKey = await storage.getMany(batch);
         for (const key of batch) {
           if (key !== keys[0] && scheduler.shouldYield()) {
-            await scheduler.yieldThread();
+            await scheduler.yieldThread({isPausable: false});
           }
           onRecords(parsePage(key, textsByKey[key]));
         }
@@ -88,7 +88,7 @@ export function createPagedStorage({storage, keyPrefix, scheduler}) {
       let nextPageIndex = Math.max(idsByPageIndex.length, 1);
       for (const [pageIndex, ids] of changedPages) {
         if (pages.length > 0 && scheduler.shouldYield()) {
-          await scheduler.yieldThread();
+          await scheduler.yieldThread({isPausable: false});
         }
         const records = ids.map(id => recordsById.get(id)).filter(Boolean);
         packRecords(records).forEach((page, index) =>

@@ -1,3 +1,4 @@
+import {isCursorAfter} from './isCursorAfter';
 import {mergeRemoteRecords} from './mergeRemoteRecords';
 
 const PAGE_SIZE = 100;
@@ -5,16 +6,6 @@ const PAGE_SIZE = 100;
 // with the earlier stamp can commit later. The end of each pull is read again.
 const RECHECK_DELAY_MS = 5000;
 const RECHECK_OVERLAP_MICROS = 2_000_000;
-
-/** A cursor is `{serverMicros, id}`; null precedes every cursor. */
-export function isCursorAfter(cursor, other) {
-  if (!cursor || !other) {
-    return Boolean(cursor);
-  }
-  return cursor.serverMicros === other.serverMicros
-    ? cursor.id > other.id
-    : cursor.serverMicros > other.serverMicros;
-}
 
 /** Fetches the records of one collection that changed after the stored cursor. */
 export function createPuller({

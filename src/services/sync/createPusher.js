@@ -2,8 +2,8 @@ import {ErrorCode, SyncState} from '../constants';
 import {mergeRemoteRecords} from './mergeRemoteRecords';
 
 const BATCH_SIZE = 50;
-/** firestore.rules refuses an updatedAt that is further ahead. */
-export const MAX_CLOCK_SKEW_MS = 300_000;
+// firestore.rules refuses an updatedAt that is further ahead.
+const MAX_CLOCK_SKEW_MS = 300_000;
 
 const isPending = record => record?.syncState === SyncState.PENDING;
 const isRejection = error =>

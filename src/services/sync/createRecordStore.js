@@ -14,6 +14,9 @@ export function createRecordStore({storage, keyPrefix, scheduler}) {
   let isWritable = false;
   let isClosed = false;
 
+  const getChanges = records =>
+    records.map(record => ({previous: recordsById.get(record.id), record}));
+
   function applyChanges(changes) {
     for (const {previous, record} of changes) {
       if (record) {
@@ -36,9 +39,10 @@ export function createRecordStore({storage, keyPrefix, scheduler}) {
   async function readRecords() {
     try {
       await pagedStorage.readRecords(records =>
-        applyChanges(records.map(record => ({previous: undefined, record}))),
+        applyChanges(getChanges(records)),
       );
     } catch (error) {
+      loading = null;
       throw createStorageError(error);
     }
     isWritable = !isClosed;
@@ -57,6 +61,7 @@ export function createRecordStore({storage, keyPrefix, scheduler}) {
   }
 
   return {
+    /** Reads the storage once, or again after a failure. */
     load: () => (loading ??= readRecords()),
     getRecord: recordsById.get,
     getRecords: recordsById.getValues,
@@ -70,10 +75,7 @@ export function createRecordStore({storage, keyPrefix, scheduler}) {
         throw createStorageError(new Error(`${keyPrefix} is not open`));
       }
       if (records.length > 0) {
-        const changes = records.map(record => ({
-          previous: recordsById.get(record.id),
-          record,
-        }));
+        const changes = getChanges(records);
         applyChanges(changes);
         await enqueueWrite(() => writeChanges(changes));
       }

@@ -6,7 +6,8 @@ export function createServerClock({remote, storedOffset, getDeviceTime}) {
 
   async function measureOffset() {
     try {
-      offsetMs = (await remote.fetchServerTime()) - getDeviceTime();
+      // A Firestore timestamp can hold microseconds, and updatedAt must be an integer.
+      offsetMs = Math.round(await remote.fetchServerTime()) - getDeviceTime();
       if (!isClosed) {
         await storedOffset.write(offsetMs);
       }

@@ -9,12 +9,11 @@ const getLargestPageSize = storage =>
 
 let storage;
 
-async function openStore() {
-  const store = createRecordStore({
-    storage,
-    keyPrefix: 'pages/',
-    scheduler: createScheduler(),
-  });
+const createStore = (scheduler = createScheduler()) =>
+  createRecordStore({storage, keyPrefix: 'pages/', scheduler});
+
+async function openStore(scheduler) {
+  const store = createStore(scheduler);
   await store.load();
   return store;
 }
@@ -79,4 +78,27 @@ test('a failed write is reported and undone', async () => {
   ).rejects.toMatchObject({code: 'STORAGE_FAILED'});
 
   expect(store.getRecords()).toEqual([{id: 'a', text: 'saved'}]);
+});
+
+test('a failed load can be retried', async () => {
+  await (await openStore()).saveRecords(createRecords(3, 'text'));
+  const store = createStore();
+  jest.spyOn(storage, 'getMany').mockRejectedValueOnce(new Error('Locked'));
+  await expect(store.load()).rejects.toMatchObject({code: 'STORAGE_FAILED'});
+
+  await store.load();
+
+  expect(store.getRecords()).toHaveLength(3);
+});
+
+test('a paused scheduler does not block saving, closing or loading', async () => {
+  const scheduler = {...createScheduler(), shouldYield: () => true};
+  scheduler.setPaused(true);
+  const store = await openStore(scheduler);
+  await store.saveRecords(createRecords(300, 'x'.repeat(300)));
+
+  await store.saveRecords(createRecords(300, 'edited'));
+  await store.close();
+
+  expect((await openStore(scheduler)).getRecord('id-299').text).toBe('edited');
 });

@@ -269,3 +269,16 @@ describe('random edits, disconnects and restarts', () => {
     await fc.assert(property, {seed: 88, numRuns: 100});
   });
 });
+
+test('a server time with microseconds gives an integer updatedAt', async () => {
+  const server = createMemoryServer();
+  jest
+    .spyOn(server.remote, 'fetchServerTime')
+    .mockResolvedValue(Date.now() + 0.25);
+  const {notes} = await startDevice(server);
+  await runPendingWork();
+
+  await notes.put({id: 'a'});
+
+  expect(notes.get('a').updatedAt).toBe(Date.now());
+});
