@@ -1,3 +1,4 @@
+import {memoize} from './memoize';
 import {GRID_PATTERN} from './schemas';
 
 const EARTH_RADIUS_KM = 6371;
@@ -12,7 +13,7 @@ const PAIRS = [
 ];
 
 /** Returns null if `grid` is not a locator of 4, 6, 8 or 10 characters. */
-export function getGridCenter(grid) {
+export const getGridCenter = memoize(grid => {
   if (!grid || !GRID_PATTERN.test(grid)) {
     return null;
   }
@@ -31,7 +32,7 @@ export function getGridCenter(grid) {
     latitude: latitude + cellHeight / 2,
     longitude: longitude + cellHeight,
   };
-}
+});
 
 const getHaversine = degrees =>
   Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;

@@ -12,6 +12,11 @@ test.each([
   ['F/HB9XYZ', 'France'],
   ['W1AW/KH6', 'Hawaii'],
   ['n7tae d', 'United States'],
+  ['DL0XYZ', 'Germany'],
+  ['F/K0AZZ', 'France'],
+  ['K0AZZ/VE3', 'Canada'],
+  ['W1AW/7', 'United States'],
+  ['PARROT', null],
   ['G0XYZ/MM', null],
 ])('offline, %s is in %s', async (callsign, country) => {
   const {lookup, platform} = await openTestServices();

@@ -6,29 +6,18 @@ import {createTimeline} from './createTimeline';
 const AWARD_GRID_LENGTH = 4;
 
 function createEntry(contact) {
-  const {
-    id,
-    qsoStart,
-    callsign,
-    name,
-    country,
-    grid,
-    mode,
-    network,
-    targetId,
-    notes,
-  } = contact;
   const searchKey = createSearchKey([
-    callsign,
-    name,
-    country,
-    grid,
-    mode,
-    getNetwork(network)?.label,
-    targetId,
-    notes,
+    contact.callsign,
+    contact.name,
+    contact.country,
+    contact.grid,
+    contact.mode,
+    contact.band,
+    getNetwork(contact.network)?.label,
+    contact.targetId,
+    contact.notes,
   ]);
-  return {id, time: qsoStart, contact, searchKey};
+  return {id: contact.id, time: contact.qsoStart, contact, searchKey};
 }
 
 function addToCount(countsByKey, key, increment) {

@@ -65,7 +65,7 @@ export function createUploadService({
         omitEmptyFields({...current, uploadState, uploadError: errorMessage}),
       ];
     });
-    await collection.putMany(edits);
+    await collection.rewriteMany(edits);
     return results;
   }
 

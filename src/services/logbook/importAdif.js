@@ -1,6 +1,7 @@
 import {CodedError} from '../../utils/CodedError';
 import {createScheduler} from '../../utils/createScheduler';
 import {forEachBatch} from '../../utils/forEachBatch';
+import {formatCallsign} from '../../utils/schemas';
 import {ErrorCode} from '../constants';
 import {convertRecordToContact} from './adif/convertRecordToContact';
 import {createAdifReader} from './adif/createAdifReader';
@@ -38,6 +39,15 @@ function createFormatError(bytes) {
       );
 }
 
+/** `qsoStart` may be epoch milliseconds, a Date or ISO 8601 text. */
+function getIdentifyingFields({callsign, qsoStart, mode}) {
+  return {
+    callsign: formatCallsign(callsign),
+    qsoStart: new Date(qsoStart).getTime(),
+    mode,
+  };
+}
+
 /**
  * Reads the ADI file `bytes` into new contacts, without saving them.
  * `onProgress` receives a fraction, `signal` cancels, and `homeGrid` gives the
@@ -66,7 +76,10 @@ export async function importAdif({
     existingContacts,
     {batchSize: INDEX_BATCH_SIZE, scheduler},
     batch =>
-      batch.filter(contact => !contact.deleted).forEach(duplicateIndex.add),
+      batch
+        .filter(contact => !contact.deleted)
+        .map(getIdentifyingFields)
+        .forEach(duplicateIndex.add),
   );
 
   function handleRecord(record) {

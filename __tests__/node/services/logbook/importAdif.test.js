@@ -60,6 +60,19 @@ describe('syntax', () => {
       'a length that runs into the next tag',
       RECORD.replace('<MODE:2>', '<MODE:5>'),
     ],
+    [
+      'a length that ends inside the callsign',
+      RECORD.replace('<CALL:5>', '<CALL:4>'),
+    ],
+    [
+      'a length that includes the next tag',
+      RECORD.replace('<CALL:5>', '<CALL:21>'),
+    ],
+    [
+      'a length that runs past the end of the file',
+      RECORD.replace('<MODE:2>', '<MODE:20>'),
+    ],
+    ['a missing final EOR', RECORD.replace('<EOR>', '')],
     ['an end-of-file marker', `${RECORD}<APP_LoTW_EOF>\n`],
   ])('%s reads like the clean record', async (description, text) => {
     const expected = {...(await importOne(RECORD)), id: expect.any(String)};
@@ -125,6 +138,20 @@ describe('syntax', () => {
     });
   });
 
+  test.each([' ', ''])(
+    'an ISO-8859-1 value with its UTF-8 length keeps the next field after "%s"',
+    async separator => {
+      const bytes = Buffer.from(
+        `<NAME:15>Jürgen Müller${separator}${RECORD}`,
+        'latin1',
+      );
+
+      expect((await importAdif({bytes})).contacts).toMatchObject([
+        {callsign: 'G0XYZ', name: 'J\ufffdrgen M\ufffdller'},
+      ]);
+    },
+  );
+
   test('damage never causes an exception', async () => {
     const property = fc.asyncProperty(
       fc.array(fc.tuple(fc.nat(), fc.nat(255))),
@@ -189,7 +216,10 @@ describe('fields', () => {
     ['INVALID_DATE', formatRecord({QSO_DATE: '01/02/2027'})],
     ['INVALID_TIME', formatRecord({TIME_ON: '2561'})],
     ['TOO_LARGE', formatRecord({QSLMSG: 'x'.repeat(40_000)})],
-    ['INCOMPLETE', RECORD.slice(0, -12)],
+    ['INCOMPLETE', RECORD.replace('<EOR>\n', '<NAME:')],
+    ['INCOMPLETE', RECORD.replace('<EOR>\n', '<NAME:5>Hir')],
+    ['INCOMPLETE', '<CALL:5>G0XYZ <QSO_DATE:8>20270108 '],
+    ['INCOMPLETE', RECORD.replace('<MODE:2>', '<MODE:8>')],
   ])('skips a record as %s', async (reason, text) => {
     expect(await importText(text)).toMatchObject({
       contacts: [],
@@ -228,16 +258,21 @@ describe('duplicates', () => {
     ).toBe(expected);
   });
 
-  test('an existing contact counts', async () => {
-    const existingContacts = [
-      {callsign: 'G0XYZ', qsoStart: START + 60_000, mode: 'FM'},
-    ];
+  test.each([
+    ['epoch milliseconds', START + 120_000],
+    ['a Date', new Date(START)],
+    ['ISO 8601 text', '2027-01-08T11:58:00Z'],
+  ])(
+    'an existing contact counts with its start as %s',
+    async (description, qsoStart) => {
+      const existingContacts = [{callsign: 'g0xyz', qsoStart, mode: 'FM'}];
 
-    expect(await importText(RECORD, {existingContacts})).toMatchObject({
-      contacts: [],
-      duplicateCount: 1,
-    });
-  });
+      expect(await importText(RECORD, {existingContacts})).toMatchObject({
+        contacts: [],
+        duplicateCount: 1,
+      });
+    },
+  );
 });
 
 test.each([

@@ -53,19 +53,27 @@ describe('contacts', () => {
     expect(listItems(logbook)).toEqual([2, 'G0AAA', 'G0BBB', 1, 'G0CCC']);
   });
 
-  test.each(['py2', 'JOSE', 'brazil'])('search finds "%s"', async query => {
-    const {logbook} = await openTestServices();
-    await logbook.save(CONTACT);
-    await logbook.save({...CONTACT, callsign: 'PY2XYZ', name: 'José'});
+  test.each(['py2', 'JOSE', 'brazil', '70cm'])(
+    'search finds "%s"',
+    async query => {
+      const {logbook} = await openTestServices();
+      await logbook.save(CONTACT);
+      await logbook.save({
+        ...CONTACT,
+        callsign: 'PY2XYZ',
+        name: 'José',
+        band: '70cm',
+      });
 
-    expect(listItems(logbook, query)).toEqual([1, 'PY2XYZ']);
-  });
+      expect(listItems(logbook, query)).toEqual([1, 'PY2XYZ']);
+    },
+  );
 
   test.each([
     [
       'a new callsign changes the country',
       {callsign: 'DL0XYZ'},
-      {dxccCode: 230, country: expect.stringContaining('Germany')},
+      {dxccCode: 230, country: 'Germany'},
     ],
     ['a new grid changes the distance', {grid: 'EN34'}, {distanceKm: 0}],
     [
@@ -83,6 +91,20 @@ describe('contacts', () => {
     const {id} = await logbook.save({...CONTACT, qsoEnd: START + 5000});
 
     expect(await logbook.save({id, ...changes})).toMatchObject(expected);
+  });
+
+  test('editing a note after moving house keeps the distance', async () => {
+    const {logbook, account} = await openTestServices({
+      profile: {gridSquare: null},
+    });
+    const {id} = await logbook.save(CONTACT);
+    await account.saveProfile({gridSquare: 'IO81'});
+    await logbook.fillMissingDistances();
+    await account.saveProfile({gridSquare: 'EN34'});
+
+    const contact = await logbook.save({id, notes: 'Edited'});
+
+    expect(contact.distanceKm).toBe(0);
   });
 
   test('removing a contact updates the totals', async () => {

@@ -1,5 +1,6 @@
 import {createFakeQrzLogbook} from '../../../../dev/apis/createFakeQrzLogbook';
 import {getQrzKey} from '../../../../dev/apis/qrzKeys';
+import {waitUntilSynced} from '../../../../dev/waitForValue';
 import {formatRecord} from '../../../helpers/adifRecords';
 import {openTestServices} from '../../../helpers/openTestServices';
 
@@ -114,4 +115,26 @@ test('the fake QRZ Logbook refuses a record without a band', () => {
   expect(createFakeQrzLogbook()({form})).toMatch(
     /RESULT=FAIL.*cannot determine band/,
   );
+});
+
+test('an upload does not overwrite another device’s earlier offline edit', async () => {
+  const first = await openWithContacts(1);
+  await waitUntilSynced(first.sync);
+  const second = await openTestServices({server: first.server});
+  await waitUntilSynced(second.sync);
+  second.platform.connectivity.setOnline(false);
+  const savedAt = Date.now();
+  const getTime = jest.spyOn(Date, 'now').mockReturnValue(savedAt + 1000);
+  await second.logbook.save({id: first.ids[0], notes: 'Edited offline'});
+
+  getTime.mockReturnValue(savedAt + 2000);
+  await first.upload.uploadContacts(first.ids);
+  getTime.mockRestore();
+  await waitUntilSynced(first.sync);
+  second.platform.connectivity.setOnline(true);
+  await waitUntilSynced(second.sync);
+
+  expect(first.server.getRecords('contacts')).toMatchObject([
+    {notes: 'Edited offline'},
+  ]);
 });

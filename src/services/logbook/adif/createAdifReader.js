@@ -1,13 +1,14 @@
 import {Buffer} from 'buffer';
 import {createTagScanner} from './createTagScanner';
 import {findValueEnd} from './findValueEnd';
-import {decodeLatin1} from './syntax';
+import {decodeLatin1, LESS_THAN, MAX_TAG_LENGTH} from './syntax';
 
 const CHUNK_LENGTH = 8192;
 const MAX_VALUE_LENGTH = 30_000;
 const SPACE = 0x20;
-const LESS_THAN = 0x3c;
 const NON_ASCII_PATTERN = /[\x80-\xff]/g;
+// The file ends inside a tag, or a wrong length made its last EOR part of a value.
+const DAMAGED_END_PATTERN = /<[^>]*$|<eor>\s*$/i;
 
 function findNonAscii(text, startIndex) {
   NON_ASCII_PATTERN.lastIndex = startIndex;
@@ -26,18 +27,32 @@ const createRecord = () => ({
 /**
  * Reads ADI `bytes` one chunk at a time and calls `onRecord` for each record.
  * Its `fields` maps upper-case names to non-empty values, and `isComplete` is
- * false if its EOR is missing.
+ * false if a part of it may be missing.
  */
 export function createAdifReader(bytes, onRecord) {
   const scanTag = createTagScanner(bytes);
   let position = 0;
   let record = createRecord();
   let hasAdifSyntax = false;
+  let endsInsideValue = false;
 
   function endRecord(isComplete) {
     record.isComplete = isComplete;
     onRecord(record);
     record = createRecord();
+  }
+
+  /** The last record may lack its EOR if it ends after a whole field and identifies a contact. */
+  function endFile() {
+    const {CALL, QSO_DATE, TIME_ON, MODE} = record.fields;
+    if (CALL || QSO_DATE) {
+      const tail = decodeLatin1(
+        bytes,
+        Math.max(0, bytes.length - MAX_TAG_LENGTH),
+      );
+      const isTruncated = endsInsideValue || DAMAGED_END_PATTERN.test(tail);
+      endRecord(!isTruncated && Boolean(CALL && QSO_DATE && TIME_ON && MODE));
+    }
   }
 
   function handleMarker(name) {
@@ -62,11 +77,12 @@ export function createAdifReader(bytes, onRecord) {
 
   /** Reads a value that is not ASCII, has a wrong length or crosses chunks. Returns its end offset. */
   function readIrregularField({name, valueLength}, start) {
-    if (valueLength > MAX_VALUE_LENGTH || start + valueLength > bytes.length) {
+    if (valueLength > MAX_VALUE_LENGTH) {
       record.hasOversizedValue = true;
       return start;
     }
     const end = findValueEnd(bytes, start, valueLength);
+    endsInsideValue = end > bytes.length;
     const value = Buffer.from(bytes.subarray(start, end)).toString('utf8');
     record.hasUnreadableText ||= value.includes('\ufffd');
     addField(name, value);
@@ -115,11 +131,8 @@ export function createAdifReader(bytes, onRecord) {
         decodeLatin1(bytes, position, position + CHUNK_LENGTH),
         position,
       );
-      if (
-        position >= bytes.length &&
-        (record.fields.CALL || record.fields.QSO_DATE)
-      ) {
-        endRecord(false);
+      if (position >= bytes.length) {
+        endFile();
       }
     },
   };

@@ -9,7 +9,8 @@ const BOUNDARY_PATTERN = new RegExp(
   `^[ \\t\\r\\n]*(?:${TAG_SOURCE}|//|$)`,
   'i',
 );
-const LEADING_TAG_PATTERN = new RegExp(`^${TAG_SOURCE}`, 'i');
+const TAG_PATTERN = new RegExp(TAG_SOURCE, 'i');
+const WORD_PATTERN = /^(?:\/?[\w\x80-\xff])*/;
 
 const countCodePoints = byte => ((byte & 0xc0) === 0x80 ? 0 : 1);
 const countUtf16Units = byte => (byte >= 0xf0 ? 2 : countCodePoints(byte));
@@ -36,34 +37,44 @@ function skipUnits(bytes, start, unitCount, countUnits) {
   return position;
 }
 
-const matchesAt = (pattern, bytes, position) =>
-  pattern.test(decodeLatin1(bytes, position, position + MAX_TAG_LENGTH));
+const isBoundary = (bytes, position) =>
+  BOUNDARY_PATTERN.test(
+    decodeLatin1(bytes, position, position + MAX_TAG_LENGTH),
+  );
 
-/** A length that is too large must not swallow the start of the next tag. */
-function excludePartialTag(bytes, start, end) {
-  const searchStart = Math.max(start, end - MAX_TAG_LENGTH);
-  const text = decodeLatin1(bytes, searchStart, end);
-  const index = text.lastIndexOf('<');
-  const isInsideTag =
-    index > text.lastIndexOf('>') &&
-    matchesAt(LEADING_TAG_PATTERN, bytes, searchStart + index);
-  return isInsideTag ? searchStart + index : end;
+/** A wrong length must neither include the following tags nor cut a word in two. */
+function correctValueEnd(bytes, start, declaredLength) {
+  const text = decodeLatin1(
+    bytes,
+    start,
+    start + declaredLength + MAX_TAG_LENGTH,
+  );
+  const tagIndex = text.search(TAG_PATTERN);
+  if (tagIndex >= 0 && tagIndex < declaredLength) {
+    return start + tagIndex;
+  }
+  const [restOfWord] = WORD_PATTERN.exec(text.slice(declaredLength));
+  return start + declaredLength + restOfWord.length;
 }
 
 /**
  * Returns the offset at which the value at `start` ends: the first reading of
  * `declaredLength` that is followed by a tag, a comment or the end of the file.
+ * The offset is beyond `bytes` if the file ends inside the value.
  */
 export function findValueEnd(bytes, start, declaredLength) {
   const byteEnd = start + declaredLength;
-  if (matchesAt(BOUNDARY_PATTERN, bytes, byteEnd)) {
+  if (byteEnd > bytes.length) {
+    return correctValueEnd(bytes, start, declaredLength);
+  }
+  if (isBoundary(bytes, byteEnd)) {
     return byteEnd;
   }
   const ends = UNIT_COUNTERS.map(countUnits =>
     skipUnits(bytes, start, declaredLength, countUnits),
   );
   return (
-    ends.find(end => matchesAt(BOUNDARY_PATTERN, bytes, end)) ??
-    excludePartialTag(bytes, start, byteEnd)
+    ends.find(end => isBoundary(bytes, end)) ??
+    correctValueEnd(bytes, start, declaredLength)
   );
 }

@@ -1,3 +1,4 @@
+import {memoize} from '../../../utils/memoize';
 import {SUBMODE_LISTS_BY_MODE} from './adifModeTable';
 
 const DIGITAL_VOICE = 'DIGITALVOICE';
@@ -19,10 +20,10 @@ const MODES_BY_SUBMODE = new Map(
   ),
 );
 
-function normalizeName(text = '') {
+const normalizeName = memoize((text = '') => {
   const name = text.trim().toUpperCase();
   return ALIASES[name] ?? name;
-}
+});
 
 /** Returns the ADIF `{mode, submode}` of a contact's mode. */
 export function convertToAdifMode(contactMode) {

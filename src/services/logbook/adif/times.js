@@ -1,4 +1,10 @@
-import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../utils/durations';
+import {
+  getUtcDayStart,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+} from '../../../utils/durations';
+import {memoize} from '../../../utils/memoize';
 
 // Logs that passed through a spreadsheet have separators, or lose a leading zero.
 const DATE_PATTERN =
@@ -6,7 +12,7 @@ const DATE_PATTERN =
 const TIME_PATTERN = /^([01]?\d|2[0-3]):?([0-5]\d)(?::?([0-5]\d))?$/;
 
 /** Returns the start of the UTC day, or NaN if `text` is not a date. */
-export function parseAdifDate(text) {
+export const parseAdifDate = memoize(text => {
   const match = DATE_PATTERN.exec(text);
   if (!match) {
     return NaN;
@@ -14,7 +20,7 @@ export function parseAdifDate(text) {
   const day = Number(match[3]);
   const time = Date.UTC(Number(match[1]), Number(match[2]) - 1, day);
   return new Date(time).getUTCDate() === day ? time : NaN;
-}
+});
 
 /** Returns milliseconds since midnight, or NaN if `text` is not a time. */
 export function parseAdifTime(text) {
@@ -26,8 +32,19 @@ export function parseAdifTime(text) {
     : NaN;
 }
 
+const formatDate = memoize(dayStart =>
+  new Date(dayStart).toISOString().slice(0, 10).replaceAll('-', ''),
+);
+
 /** Returns `date` as YYYYMMDD and `time` as HHMMSS. */
 export function formatAdifDateTime(epochMs) {
-  const digits = new Date(epochMs).toISOString().replace(/\D/g, '');
-  return {date: digits.slice(0, 8), time: digits.slice(8, 14)};
+  const date = new Date(epochMs);
+  const timeDigits =
+    date.getUTCHours() * 10_000 +
+    date.getUTCMinutes() * 100 +
+    date.getUTCSeconds();
+  return {
+    date: formatDate(getUtcDayStart(epochMs)),
+    time: String(timeDigits).padStart(6, '0'),
+  };
 }
