@@ -36,6 +36,10 @@ const getReminderTimes = ({platform}) =>
   platform.notifications
     .getScheduled()
     .map(({timestamp}) => formatUtc(timestamp));
+const setDeviceTimeZone = timeZone =>
+  jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
+    .mockReturnValue({timeZone});
 const runPendingWork = () => jest.advanceTimersByTimeAsync(0);
 
 async function openWithNets(listedNets = [UTC_NET, NEW_YORK_NET], options) {
@@ -49,7 +53,7 @@ async function openWithNets(listedNets = [UTC_NET, NEW_YORK_NET], options) {
 
 beforeEach(() => {
   jest.useFakeTimers({now: NOW});
-  jest.spyOn(moment.tz, 'guess').mockReturnValue('America/New_York');
+  setDeviceTimeZone('America/New_York');
 });
 afterEach(() => jest.useRealTimers());
 
@@ -61,6 +65,14 @@ test('every bundled net is valid and has canonical targets', () => {
       expect(getNetwork(network).parseTargetId(targetId)).toBe(targetId);
     }
   }
+});
+
+test('a device on UTC has the zone UTC', async () => {
+  const {nets} = await openWithNets();
+
+  setDeviceTimeZone('UTC');
+
+  expect(nets.getDeviceTimeZone()).toBe('UTC');
 });
 
 describe('occurrences', () => {

@@ -1,3 +1,4 @@
+import {combineCleanups} from '../../utils/combineCleanups';
 import {createObservable} from '../../utils/createObservable';
 import {MINUTE_MS} from '../../utils/durations';
 import {onReconnect} from '../../utils/onReconnect';
@@ -72,14 +73,13 @@ export function createNetList({
     },
 
     start() {
-      const subscriptions = [
+      refresh();
+      return combineCleanups(
         onReconnect(platform.connectivity, refreshIfStale),
         platform.appState.subscribe(
           appState => appState === 'active' && refreshIfStale(),
         ),
-      ];
-      refresh();
-      return () => subscriptions.forEach(unsubscribe => unsubscribe());
+      );
     },
   };
 }

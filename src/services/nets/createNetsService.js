@@ -8,6 +8,7 @@ import {netSchema} from '../../utils/schemas';
 import {filterByQuery} from '../../utils/search';
 import {getListedId} from '../directory/getListedId';
 import {createInputError, parseInput} from '../validation/parseInput';
+import {getDeviceTimeZone} from './getDeviceTimeZone';
 import {listOccurrences} from './occurrences';
 
 // A week that ends daylight saving time is an hour longer than 7 days.
@@ -50,11 +51,7 @@ function keepFirstOfEachNet(occurrences) {
 }
 
 /** The listed nets together with the user's own, and their occurrences. */
-export function createNetsService({
-  netList,
-  collection,
-  getDeviceTimeZone = () => moment.tz.guess(true),
-}) {
+export function createNetsService({netList, collection}) {
   const state = deriveObservable([netList.state, collection], () => {
     const listState = netList.state.getValue();
     const nets = [

@@ -1,4 +1,5 @@
 import {getNetwork} from '../../radio/networks';
+import {combineCleanups} from '../../utils/combineCleanups';
 import {compareBy} from '../../utils/compareBy';
 import {createObservable} from '../../utils/createObservable';
 import {createTaskQueue} from '../../utils/createTaskQueue';
@@ -130,17 +131,17 @@ export function createRemindersService({
 
     start() {
       isRunning = true;
-      const subscriptions = [
+      const unsubscribe = combineCleanups(
         collection.subscribe(rebuildSchedule),
         nets.state.subscribe(
           ({isRefreshing}) => !isRefreshing && rebuildSchedule(),
         ),
         appState.subscribe(value => value === 'active' && rebuildSchedule()),
-      ];
+      );
       rebuildSchedule();
       return () => {
         isRunning = false;
-        subscriptions.forEach(unsubscribe => unsubscribe());
+        unsubscribe();
         return enqueueTask(() => {});
       };
     },

@@ -1,7 +1,13 @@
 import moment from 'moment-timezone';
 import {getNetwork} from '../../radio/networks';
 import {compareBy} from '../../utils/compareBy';
-import {DAY_MS, getUtcDayStart, MINUTE_MS} from '../../utils/durations';
+import {
+  DAY_MS,
+  getUtcDayStart,
+  HOUR_MS,
+  MINUTE_MS,
+} from '../../utils/durations';
+import {memoize} from '../../utils/memoize';
 import {createSearchKey} from '../../utils/search';
 
 // How long a net without a stated duration counts as on the air.
@@ -9,62 +15,76 @@ const DEFAULT_DURATION_MIN = 60;
 // A zone's offset and a net's duration are each at most one day.
 const SEARCH_MARGIN_MS = 2 * DAY_MS;
 
-function getTargetWords({network, targetId}) {
-  const {label, family} = getNetwork(network);
-  return [label, family, targetId];
-}
+// A wall time is a zone's date and time of day, encoded as if the zone were UTC.
+const convertToWallTime = (time, zone) =>
+  time - zone.utcOffset(time) * MINUTE_MS;
+const convertFromWallTime = (wallTime, zone) =>
+  wallTime + zone.parse(wallTime) * MINUTE_MS;
 
-function createOccurrence(net, startsAt, endsAt, deviceTimeZone) {
-  const deviceStart = moment.tz(startsAt, deviceTimeZone);
-  const utcStart = moment.utc(startsAt);
-  const targetWords = [net, ...(net.alternateTargets ?? [])].flatMap(
-    getTargetWords,
-  );
+const describeDay = memoize(dayStart => {
+  const day = moment.utc(dayStart);
   return {
-    id: `${net.id}@${startsAt}`,
-    net,
-    startsAt,
-    endsAt,
-    date: deviceStart.format('YYYY-MM-DD'),
-    dayOfWeek: utcStart.day(),
-    startUtc: utcStart.format('HH:mm'),
-    searchKey: createSearchKey([
-      net.name,
-      deviceStart.format('dddd'),
-      ...targetWords,
-    ]),
+    date: day.format('YYYY-MM-DD'),
+    dayOfWeek: day.day(),
+    searchKey: createSearchKey([day.format('dddd')]),
   };
+});
+const formatTimeOfDay = memoize(timeOfDayMs =>
+  moment.utc(timeOfDayMs).format('HH:mm'),
+);
+
+function createNetSearchKey(net) {
+  const targetWords = [net, ...(net.alternateTargets ?? [])].flatMap(
+    ({network, targetId}) => {
+      const {label, family} = getNetwork(network);
+      return [label, family, targetId];
+    },
+  );
+  return createSearchKey([net.name, ...targetWords]);
 }
 
-function listNetOccurrences(net, {from, until, deviceTimeZone}) {
-  const [hour, minute] = net.localTime.split(':').map(Number);
-  const durationMs = (net.durationMin ?? DEFAULT_DURATION_MIN) * MINUTE_MS;
-  const occurrences = [];
+/** Includes some starts just outside the range. */
+function listStartTimes({localTime, weekdays, timeZone}, {from, until}) {
+  const [hour, minute] = localTime.split(':').map(Number);
+  const timeOfDayMs = hour * HOUR_MS + minute * MINUTE_MS;
+  const zone = moment.tz.zone(timeZone);
+  const startTimes = [];
   for (
-    let time = getUtcDayStart(from) - SEARCH_MARGIN_MS;
-    time < until + SEARCH_MARGIN_MS;
-    time += DAY_MS
+    let dayStart = getUtcDayStart(from) - SEARCH_MARGIN_MS;
+    dayStart < until + DAY_MS;
+    dayStart += DAY_MS
   ) {
-    // A calendar date in the net's own zone.
-    const date = new Date(time);
-    if (net.weekdays.includes(date.getUTCDay())) {
-      const parts = [
-        date.getUTCFullYear(),
-        date.getUTCMonth(),
-        date.getUTCDate(),
-        hour,
-        minute,
-      ];
-      const startsAt = moment.tz(parts, net.timeZone).valueOf();
-      const endsAt = startsAt + durationMs;
-      if (endsAt > from && startsAt < until) {
-        occurrences.push(
-          createOccurrence(net, startsAt, endsAt, deviceTimeZone),
-        );
-      }
+    if (weekdays.includes(describeDay(dayStart).dayOfWeek)) {
+      startTimes.push(convertFromWallTime(dayStart + timeOfDayMs, zone));
     }
   }
-  return occurrences;
+  return startTimes;
+}
+
+function listNetOccurrences(net, range) {
+  const durationMs = (net.durationMin ?? DEFAULT_DURATION_MIN) * MINUTE_MS;
+  const deviceZone = moment.tz.zone(range.deviceTimeZone);
+  const netSearchKey = createNetSearchKey(net);
+  return listStartTimes(net, range)
+    .filter(
+      startsAt => startsAt + durationMs > range.from && startsAt < range.until,
+    )
+    .map(startsAt => {
+      const utcDayStart = getUtcDayStart(startsAt);
+      const deviceDay = describeDay(
+        getUtcDayStart(convertToWallTime(startsAt, deviceZone)),
+      );
+      return {
+        id: `${net.id}@${startsAt}`,
+        net,
+        startsAt,
+        endsAt: startsAt + durationMs,
+        date: deviceDay.date,
+        dayOfWeek: describeDay(utcDayStart).dayOfWeek,
+        startUtc: formatTimeOfDay(startsAt - utcDayStart),
+        searchKey: `${netSearchKey} ${deviceDay.searchKey}`,
+      };
+    });
 }
 
 /**
