@@ -1,10 +1,23 @@
 import {installPreviewRig} from '../helpers/e2e/installPreviewRig';
 
-const rig = installPreviewRig();
+const rig = installPreviewRig({sharesDevices: true});
 let app;
 
+const getFocusedButton = name =>
+  app.getByRole('button', name).and(app.page.locator(':focus-visible'));
+
+beforeAll(async () => {
+  app = await rig.openSignedInDevice();
+});
+
+afterEach(async () => {
+  for (const key of ['Space', 'F9', 'Enter']) {
+    await app.page.keyboard.up(key);
+  }
+  await app.page.reload();
+});
+
 beforeEach(async () => {
-  app = await rig.openSignedInDevice({login: app?.login});
   await app.connectTo({network: 'M17', targetId: 'M17-M17 Q'});
   await app.waitForText('Hold to talk');
 });
@@ -47,9 +60,26 @@ test('Escape closes a sheet and focus returns to its control', async () => {
 
   await app.page.keyboard.press('Escape');
 
-  await expect(
-    app
-      .getByRole('button', /^Audio route/)
-      .and(app.page.locator(':focus-visible')),
-  ).toAppear();
+  await expect(getFocusedButton(/^Audio route/)).toAppear();
+});
+
+test('focus moves into a screen that opens, and returns when it closes', async () => {
+  await app.getByRole('button', 'Map').press('Enter');
+  await getFocusedButton('Back').waitFor();
+
+  await app.page.keyboard.press('Enter');
+
+  await expect(getFocusedButton('Map')).toAppear();
+});
+
+test('a repeating Enter toggles PTT once', async () => {
+  await app.pressButton('Settings');
+  await app.pressButton(/^Push-to-talk/);
+  await app.getByRole('switch', /^Tap to talk/).click();
+  await app.getByRole('button', 'Push to talk').focus();
+
+  await app.page.keyboard.down('Enter');
+  await app.page.keyboard.down('Enter');
+
+  await expect(app.getByText('0:01')).toAppear();
 });

@@ -7,6 +7,8 @@ import {createBrowserAudio} from './audio/createBrowserAudio';
 import {createBluetooth} from './bluetooth';
 import {connectToHost} from './connectToHost';
 import {createFiles} from './files';
+import {restrictContextMenu} from './focusLoss';
+import {enableScreenFocus} from './keyboard/screenFocus';
 import {keyDerivation} from './keyDerivation';
 import {createHardwareKeys} from './keyboard/hardwareKeys';
 import {enableKeyboardNavigation} from './keyboard/navigation';
@@ -19,6 +21,8 @@ import {createAppState, createConnectivity, desktopWindow} from './window';
 export async function createDesktopPlatform(serviceConfig) {
   const {host, onSocketEvent} = await connectToHost();
   enableKeyboardNavigation();
+  enableScreenFocus();
+  restrictContextMenu();
 
   return {
     firebase: createFirebaseClients(

@@ -1,5 +1,6 @@
 import {createObservable} from '../../src/utils/createObservable';
 import {addListener} from './addListener';
+import {onFocusLost} from './focusLoss';
 import {onShortcut, SHORTCUTS} from './keyboard/shortcuts';
 
 function observeWindowEvents(eventNames, readValue) {
@@ -22,7 +23,7 @@ export const createAppState = () =>
   );
 
 export const desktopWindow = {
-  onFocusLost: listener => addListener(window, 'blur', listener),
+  onFocusLost,
   onClose: listener =>
     addListener(window, 'beforeunload', () => {
       // A value returned from this listener would make the browser ask before closing.

@@ -1,4 +1,5 @@
 import EventEmitter from 'eventemitter3';
+import {onFocusLost} from '../focusLoss';
 import {isControl, isInDialog, isTextEntry} from './eventTargets';
 
 // The learned key syncs between devices. The offset keeps the browser's codes
@@ -40,7 +41,6 @@ function belongsToFocusedElement({key, target}) {
   return key === ' ' && (isControl(target) || isInDialog(target));
 }
 
-// macOS sends no keyup for a key pressed with Command.
 const isKeyCombination = event =>
   event.metaKey || event.altKey || (event.ctrlKey && event.key !== 'Control');
 
@@ -60,6 +60,10 @@ export function createHardwareKeys() {
   }
 
   function handleKeyDown(event) {
+    // macOS sends no keyup for a key that is released while Command is down.
+    if (event.key === 'Meta') {
+      releaseAllKeys();
+    }
     const keyCode = KEY_CODE_OFFSET + event.keyCode;
     if (shouldCapture(event, keyCode)) {
       pressedKeyCodes.add(keyCode);
@@ -77,13 +81,17 @@ export function createHardwareKeys() {
     }
   }
 
+  function releaseAllKeys() {
+    pressedKeyCodes.forEach(releaseKey);
+  }
+
   window.addEventListener('keydown', handleKeyDown, {capture: true});
   window.addEventListener(
     'keyup',
     event => releaseKey(KEY_CODE_OFFSET + event.keyCode),
     {capture: true},
   );
-  window.addEventListener('blur', () => pressedKeyCodes.forEach(releaseKey));
+  onFocusLost(releaseAllKeys);
 
   return {
     defaultKeyCode: SPACE_KEY_CODE,

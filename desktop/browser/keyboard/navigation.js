@@ -1,4 +1,4 @@
-import {isInDialog} from './eventTargets';
+import {isInDialog, isTextEntry} from './eventTargets';
 
 const SPACE_ACTIVATED_SELECTOR =
   '[role="tab"], [role="radio"], [role="switch"], [role="checkbox"]';
@@ -27,6 +27,10 @@ function handleKeyDown(event) {
   ) {
     event.preventDefault();
     moveFocusInGroup(target, STEPS_BY_KEY[key]);
+  } else if (key === 'Enter' && event.repeat && !isTextEntry(target)) {
+    // Each repeat would click again, and so toggle PTT.
+    event.preventDefault();
+    event.stopPropagation();
   } else if (key === 'Escape' && !isInDialog(target)) {
     // With no control focused, Space is PTT again.
     target.blur();
