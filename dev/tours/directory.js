@@ -20,7 +20,7 @@ export async function tourDirectory({openSignedInDevice}) {
   await app.pressButton(/M17 Project/);
 
   await app.openDirectory('ASL');
-  await app.waitForText(/last updated/);
+  await app.waitForText(/^Last updated/);
   await app.showScene('list');
   await app.pressButton('Sort');
   await app.showScene('sort');
@@ -40,7 +40,7 @@ export async function tourDirectory({openSignedInDevice}) {
   await app.pressButton('Clear search');
 
   await app.openDirectory('DMR_BM');
-  await app.waitForText(/last updated/);
+  await app.waitForText(/^Last updated/);
   await app.setOffline(true);
   await app.showScene('offline');
   await app.setOffline(false);

@@ -18,7 +18,6 @@ export async function tourHeard({openSignedInDevice, addRemoteStation}) {
     });
     await remoteStation.startTalking();
     await app.waitForText(new RegExp(`^${station.name}.* · `));
-    await app.waitForText('0:01');
     await remoteStation.stopTalking();
   }
   await app.showScene('list');

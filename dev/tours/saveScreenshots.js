@@ -8,6 +8,7 @@ const LAYOUT_DELAY_MS = 250;
 // The last one is the viewport that tours run in.
 const VIEWPORTS = {
   wide: {width: 1180, height: 780},
+  landscape: {width: 800, height: 360},
   small: {width: 360, height: 640},
   phone: {width: 390, height: 844},
 };

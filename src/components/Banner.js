@@ -2,16 +2,10 @@ import {StyleSheet} from 'react-native';
 import {radii, sizes, spacing} from '../theme/spacing';
 import AppText from './AppText';
 import Card from './Card';
+import {ICONS_BY_TONE} from './constants';
 import Icon from './Icon';
 import LiveText from './LiveText';
 import TextButton from './TextButton';
-
-const ICONS_BY_TONE = {
-  accent: 'information-outline',
-  receive: 'check-circle-outline',
-  warning: 'alert-outline',
-  error: 'alert-circle-outline',
-};
 
 const RESULT_TONES = ['error', 'receive'];
 

@@ -1,5 +1,6 @@
 import {useRef} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useIsLandscapePhone} from '../hooks/useIsLandscapePhone';
 import {sizes, spacing} from '../theme/spacing';
 import Chip from './Chip';
 
@@ -7,7 +8,8 @@ import Chip from './Chip';
 const ChipGroup = ({label, options, value, onChange, isScrollable = false}) => {
   const scrollViewRef = useRef(null);
   const {width: windowWidth} = useWindowDimensions();
-  const isOneLine = isScrollable && windowWidth < sizes.readableWidth;
+  const isOneLine =
+    !useIsLandscapePhone() && isScrollable && windowWidth < sizes.readableWidth;
 
   const scrollToChip = ({x, width}) =>
     scrollViewRef.current?.scrollTo({

@@ -16,14 +16,15 @@ import {useIsWideLayout} from '../hooks/useIsWideLayout';
 import {useStyles} from '../hooks/useStyles';
 import {radii, spacing} from '../theme/spacing';
 import AppText from './AppText';
+import Footer from './Footer';
 import IconButton from './IconButton';
 import Row from './Row';
 
 const ENTRANCE_OFFSET = 48;
 const ENTRANCE_ANIMATION = {duration: 160};
 
-/** A modal sheet, open for as long as it is mounted. */
-const Sheet = ({title, onClose, children}) => {
+/** A modal sheet, open for as long as it is mounted. `footer` stays below its scrolling content. */
+const Sheet = ({title, footer, onClose, children}) => {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
@@ -76,6 +77,7 @@ const Sheet = ({title, onClose, children}) => {
             contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+          {footer && <Footer>{footer}</Footer>}
         </Animated.View>
         <Pressable
           aria-hidden

@@ -5,7 +5,8 @@ export const ToastContext = createContext(null);
 ToastContext.displayName = 'ToastContext';
 
 /**
- * Returns `showToast({message, icon?, tone?, isSpoken?, action?: {label, onPress}})`.
- * A toast that `isSpoken` is read aloud even without a screen reader.
+ * Returns `showToast({message, icon?, tone?, topic?, announcement?, action?: {label, onPress}})`.
+ * A toast replaces one of the same `topic`. Its `announcement` is read aloud even
+ * without a screen reader.
  */
 export const useToast = () => useRequiredContext(ToastContext);

@@ -1,6 +1,8 @@
 import {useWindowDimensions} from 'react-native';
 import {sizes} from '../theme/spacing';
+import {useIsLandscapePhone} from './useIsLandscapePhone';
 
 export function useIsWideLayout() {
-  return useWindowDimensions().width >= sizes.wideBreakpoint;
+  const {width} = useWindowDimensions();
+  return !useIsLandscapePhone() && width >= sizes.wideBreakpoint;
 }

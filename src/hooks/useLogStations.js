@@ -6,6 +6,8 @@ import {Route} from '../navigation/constants';
 import {formatCount} from '../utils/formatText';
 import {useErrorToast} from './useErrorToast';
 
+const TOAST_TOPIC = 'loggedStations';
+
 /** Returns `logStations(heardEntries)`, which logs each station once. */
 export function useLogStations() {
   const {logbook} = useServices();
@@ -19,6 +21,7 @@ export function useLogStations() {
         if (contacts.length === 1) {
           const [{id, callsign}] = contacts;
           showToast({
+            topic: TOAST_TOPIC,
             message: `Logged ${callsign}`,
             action: {
               label: 'Edit',
@@ -28,6 +31,7 @@ export function useLogStations() {
           });
         } else if (contacts.length > 1) {
           showToast({
+            topic: TOAST_TOPIC,
             message: `Logged ${formatCount(contacts.length, 'station')}`,
             action: {
               label: 'Undo',
@@ -35,6 +39,8 @@ export function useLogStations() {
                 logbook.remove(contacts.map(({id}) => id)).catch(showError),
             },
           });
+        } else {
+          showToast({tone: 'accent', message: 'Already in your logbook'});
         }
       }
       return logbook.logHeardEntries(entries).then(confirmContacts, showError);

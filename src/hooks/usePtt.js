@@ -9,6 +9,14 @@ import {selectConnection} from '../store/connectionSlice';
 
 import {useDeviceSettings} from './useSettings';
 
+export const PttMode = Object.freeze({
+  READY: 'READY',
+  TRANSMITTING: 'TRANSMITTING',
+  BUSY: 'BUSY',
+  CONNECTING: 'CONNECTING',
+  LOCKED: 'LOCKED',
+});
+
 const PTT_SOURCE = 'screen';
 // A thumb that drifts off the button keeps transmitting.
 const PRESS_RETENTION = {top: 2000, bottom: 2000, left: 2000, right: 2000};
@@ -32,14 +40,14 @@ const INACTIVE_LOOK = {
 function getAppearance(connection, isToggle) {
   const {state, target, gateReason, isFullDuplex} = connection;
   if (state === ConnectionState.TX) {
-    return {...TRANSMIT_LOOK, mode: 'transmitting', label: 'On air'};
+    return {...TRANSMIT_LOOK, mode: PttMode.TRANSMITTING, label: 'On air'};
   }
   const isLinked =
     state === ConnectionState.CONNECTED || state === ConnectionState.RX;
   if (!isLinked) {
     return {
       ...INACTIVE_LOOK,
-      mode: 'connecting',
+      mode: PttMode.CONNECTING,
       label: describeConnectionState(connection).label,
       icon: 'access-point',
     };
@@ -50,14 +58,20 @@ function getAppearance(connection, isToggle) {
       gateReason === GateReason.MICROPHONE_UNAVAILABLE
         ? 'microphone-off'
         : 'lock-outline';
-    return {...INACTIVE_LOOK, mode: 'locked', label: gate.pttLabel, icon, gate};
+    return {
+      ...INACTIVE_LOOK,
+      mode: PttMode.LOCKED,
+      label: gate.pttLabel,
+      icon,
+      gate,
+    };
   }
   if (state === ConnectionState.RX && !isFullDuplex) {
-    return {...INACTIVE_LOOK, mode: 'busy', label: 'Busy'};
+    return {...INACTIVE_LOOK, mode: PttMode.BUSY, label: 'Busy'};
   }
   return {
     ...READY_LOOK,
-    mode: 'ready',
+    mode: PttMode.READY,
     label: isToggle ? 'Tap to talk' : 'Hold to talk',
   };
 }
@@ -92,7 +106,7 @@ export function usePtt() {
     }
   };
 
-  const isLocked = appearance.mode === 'locked';
+  const isLocked = appearance.mode === PttMode.LOCKED;
   return {
     ...appearance,
     isToggle,
@@ -102,7 +116,7 @@ export function usePtt() {
       'aria-label': isLocked ? appearance.label : 'Push to talk',
       accessibilityHint:
         isToggle && !isLocked ? 'Starts or ends your transmission' : undefined,
-      disabled: isLocked || appearance.mode === 'connecting',
+      disabled: isLocked || appearance.mode === PttMode.CONNECTING,
       tabIndex: 0,
       cancelable: false,
       blockNativeResponder: true,

@@ -1,9 +1,6 @@
 import {useEffect} from 'react';
-import {useNavigation} from '@react-navigation/native';
 import {useServices} from '../context/ServicesContext';
 import {useToast} from '../context/ToastContext';
-import {describeEarnedAwards} from '../messages/awardMessages';
-import {Route} from '../navigation/constants';
 import {NoticeCode, UnkeyReason} from '../radio/constants';
 import {combineCleanups} from '../utils/combineCleanups';
 
@@ -37,10 +34,9 @@ function getNoticeToast({code, details}) {
   }
 }
 
-/** Shows the services' events as toasts. */
+/** Shows the radio's and recorder's events as toasts. */
 export function useServiceNotices() {
-  const {radio, awards, recorder} = useServices();
-  const navigation = useNavigation();
+  const {radio, recorder} = useServices();
   const showToast = useToast();
 
   useEffect(
@@ -57,19 +53,7 @@ export function useServiceNotices() {
             reason === UnkeyReason.TIMEOUT && showToast(TIMEOUT_TOAST),
         ),
         recorder.onError(() => showToast(RECORDER_ERROR_TOAST)),
-        awards.onEarned(earnedAwards =>
-          showToast({
-            isSpoken: true,
-            tone: 'warning',
-            icon: 'trophy',
-            message: describeEarnedAwards(earnedAwards),
-            action: {
-              label: 'View',
-              onPress: () => navigation.navigate(Route.AWARDS),
-            },
-          }),
-        ),
       ),
-    [radio, awards, recorder, navigation, showToast],
+    [radio, recorder, showToast],
   );
 }

@@ -1,6 +1,8 @@
 import {AwardKind} from '../services/constants';
 import {formatCount, formatDistance} from '../utils/formatText';
 
+const MAX_LISTED_AWARD_COUNT = 4;
+
 const TITLE_FORMATTERS = {
   [AwardKind.FIRST]: () => 'First contact',
   [AwardKind.DISTANCE]: formatDistance,
@@ -16,5 +18,7 @@ export function getAwardTitle({kind, threshold}) {
 export function describeEarnedAwards(awards) {
   const heading =
     awards.length === 1 ? 'Badge earned' : `${awards.length} badges earned`;
-  return `${heading}: ${awards.map(getAwardTitle).join(', ')}`;
+  return awards.length > MAX_LISTED_AWARD_COUNT
+    ? heading
+    : `${heading}: ${awards.map(getAwardTitle).join(', ')}`;
 }

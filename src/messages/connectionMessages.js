@@ -1,5 +1,9 @@
 import {Route} from '../navigation/constants';
-import {ConnectionState, RECONNECT_DELAYS_MS} from '../radio/constants';
+import {
+  ConnectionState,
+  GateReason,
+  RECONNECT_DELAYS_MS,
+} from '../radio/constants';
 import {getNetwork} from '../radio/networks';
 import {describeGateReason} from './gateMessages';
 
@@ -147,7 +151,16 @@ function listErrorDescriptions(target, {host, reason}) {
 export function describeConnectionError({code, details}, target) {
   const gateDescription = describeGateReason(code, target);
   if (gateDescription) {
-    return {...gateDescription, title: 'One more thing needed'};
+    // Saving a server would not add it to `target`; the details screen does.
+    const serverAction = code === GateReason.SERVER_REQUIRED && {
+      actionLabel: 'Choose server',
+      route: [Route.TARGET_DETAILS, {row: target}],
+    };
+    return {
+      ...gateDescription,
+      ...serverAction,
+      title: 'One more thing needed',
+    };
   }
   const descriptions = listErrorDescriptions(target, details ?? {});
   const [title, message, action] =

@@ -1,10 +1,11 @@
 import {getNetwork} from '../radio/networks';
+import {ProxyMode} from '../services/radio/constants';
 import {joinParts, joinSpokenParts} from '../utils/formatText';
 
 export const PROXY_MODE_LABELS = {
-  DIRECT: 'No proxy',
-  PUBLIC: 'Public proxy',
-  CUSTOM: 'My own proxy',
+  [ProxyMode.DIRECT]: 'No proxy',
+  [ProxyMode.PUBLIC]: 'Public proxy',
+  [ProxyMode.CUSTOM]: 'My own proxy',
 };
 
 export function describeTargetId({network, targetId}) {
@@ -19,7 +20,10 @@ export function getShortTargetId(target) {
 
 /** The name and ID of `target`, once only if it is named by its ID. */
 export function describeNamedTarget(target) {
-  return joinParts(...new Set([target.name, getShortTargetId(target)]));
+  const targetIdText = getShortTargetId(target);
+  return targetIdText.includes(target.name)
+    ? targetIdText
+    : joinParts(target.name, targetIdText);
 }
 
 /** The line beside a network badge. It names the network where the badge and ID do not. */

@@ -17,6 +17,10 @@ const createQueryClient = () =>
     defaultOptions: {queries: QUERY_OPTIONS, mutations: QUERY_OPTIONS},
   });
 
+const renderStackLayout = ({state, children}) => (
+  <ToastProvider hasBackButton={state.index > 0}>{children}</ToastProvider>
+);
+
 const SessionNavigator = ({sessionServices}) => {
   const appServices = useServices();
   const services = useMemo(
@@ -36,9 +40,10 @@ const SessionNavigator = ({sessionServices}) => {
         <QueryClientProvider client={queryClient}>
           <ThemedRoot themeName={theme}>
             <ScreenReaderContext value={isScreenReaderEnabled}>
-              <ToastProvider>
-                <StackNavigator screens={SIGNED_IN_SCREENS} />
-              </ToastProvider>
+              <StackNavigator
+                screens={SIGNED_IN_SCREENS}
+                layout={renderStackLayout}
+              />
             </ScreenReaderContext>
           </ThemedRoot>
         </QueryClientProvider>

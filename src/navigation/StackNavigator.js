@@ -13,8 +13,11 @@ const renderScreenLayout = ({children}) => (
   <FocusBoundary>{children}</FocusBoundary>
 );
 
-/** The app's one stack. `screens` maps route names to component loaders; the first opens first. */
-const StackNavigator = ({screens}) => {
+/**
+ * The app's one stack. `screens` maps route names to component loaders; the
+ * first opens first. `layout` is React Navigation's optional wrapper.
+ */
+const StackNavigator = ({screens, layout}) => {
   const {colors, isDark} = useTheme();
   const isMotionReduced = useReducedMotion();
   const theme = useMemo(
@@ -29,6 +32,7 @@ const StackNavigator = ({screens}) => {
   return (
     <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator
+        layout={layout}
         screenLayout={renderScreenLayout}
         screenOptions={{
           headerShown: false,

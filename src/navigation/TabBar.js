@@ -68,8 +68,8 @@ const createStyles = colors =>
       backgroundColor: colors.surface,
     },
     rail: {
-      gap: spacing.sm,
-      paddingTop: spacing.lg,
+      gap: spacing.xs,
+      paddingVertical: spacing.md,
       paddingHorizontal: spacing.sm,
       borderRightWidth: 1,
       borderColor: colors.border,

@@ -4,6 +4,7 @@ import {TabRouter, useNavigationBuilder} from '@react-navigation/native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Column from '../components/Column';
 import TalkerBar from '../components/connection/TalkerBar';
+import {useIsLandscapePhone} from '../hooks/useIsLandscapePhone';
 import {useIsWideLayout} from '../hooks/useIsWideLayout';
 import {Route} from './constants';
 import FocusBoundary from './FocusBoundary';
@@ -15,6 +16,7 @@ const TabNavigator = ({children}) => {
   const {state, descriptors, navigation, NavigationContent} =
     useNavigationBuilder(TabRouter, {children});
   const isWideLayout = useIsWideLayout();
+  const hasRail = useIsLandscapePhone() || isWideLayout;
   const insets = useSafeAreaInsets();
   const activeRoute = state.routes[state.index];
   const [visitedKeys, setVisitedKeys] = useState([]);
@@ -29,7 +31,7 @@ const TabNavigator = ({children}) => {
         icon: descriptors[key].options.icon,
       }))}
       activeName={activeRoute.name}
-      isRail={isWideLayout}
+      isRail={hasRail}
       onSelect={name => navigation.navigate(name)}
     />
   );
@@ -42,10 +44,8 @@ const TabNavigator = ({children}) => {
           styles.body,
           {paddingLeft: insets.left, paddingRight: insets.right},
         ]}>
-        {isWideLayout && tabBar}
-        <Column
-          isFlexible
-          style={isWideLayout && {paddingBottom: insets.bottom}}>
+        {hasRail && tabBar}
+        <Column isFlexible style={hasRail && {paddingBottom: insets.bottom}}>
           <Column isFlexible>
             {visitedKeys.map(key => (
               <View
@@ -64,7 +64,7 @@ const TabNavigator = ({children}) => {
           {activeRoute.name !== Route.CONNECT && <TalkerBar />}
         </Column>
       </View>
-      {!isWideLayout && tabBar}
+      {!hasRail && tabBar}
     </NavigationContent>
   );
 };

@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {createNavigatorFactory} from '@react-navigation/native';
 import ShortcutSheet from '../components/ShortcutSheet';
 import {useServices} from '../context/ServicesContext';
+import {useAwardToasts} from '../hooks/useAwardToasts';
 import {useDisclosure} from '../hooks/useDisclosure';
 import {useOpenTab} from '../hooks/useOpenTab';
 import {useServiceNotices} from '../hooks/useServiceNotices';
@@ -35,6 +36,7 @@ const TabsScreen = ({navigation}) => {
   const shortcutSheet = useDisclosure();
 
   useServiceNotices();
+  useAwardToasts();
   useShortcut('switchTab', ({tabIndex}) => openTab(TABS[tabIndex].name));
   useShortcut('showShortcuts', shortcutSheet.open);
   useEffect(

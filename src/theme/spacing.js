@@ -9,6 +9,8 @@ export const sizes = {
   readableWidth: 720,
   wideBreakpoint: 900,
   shortBreakpoint: 700,
+  landscapePhoneMinWidth: 560,
+  landscapePhoneMaxHeight: 480,
 };
 
 /** Centers content and caps it at a readable width. */

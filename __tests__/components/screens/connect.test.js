@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {LOCAL_PASSWORD} from '../../../dev/reflectors/localServers';
+import {parseServerAddress} from '../../../src/utils/serverAddress';
 import {
   advanceAppTime,
   fillField,
@@ -155,4 +156,41 @@ test('the audio test reports a silent microphone', async () => {
   await advanceAppTime(12_000);
 
   expect(screen.getByText('No sound')).toBeOnTheScreen();
+});
+
+test('the target card switches to another favorite', async () => {
+  await renderApp({
+    async prepare(app) {
+      await app.favorites.add({...getQuietTarget('YSF'), name: 'Coast Link'});
+      await app.connectTo();
+    },
+  });
+
+  await pressButton(/^Switch from Test room/);
+  await pressButton(/^Connect to Coast Link/);
+
+  expect(
+    await findByRole('button', /^Switch from Coast Link/),
+  ).toBeOnTheScreen();
+});
+
+test('a talkgroup without a server leads to the choice of one', async () => {
+  const {server, ...target} = getQuietTarget('DMR_OTHER');
+  await renderApp({
+    async prepare(app) {
+      await app.servers.save({
+        ...parseServerAddress(server),
+        network: target.network,
+        name: 'Club',
+        secret: LOCAL_PASSWORD,
+      });
+      await app.favorites.add(target);
+    },
+  });
+  await pressButton(/^Connect to Test room/);
+
+  await pressButton('Choose server');
+  await pressButton('Connect');
+
+  expect(await findByRole('group', 'N 0 C A L L, Connected')).toBeOnTheScreen();
 });

@@ -51,7 +51,7 @@ test('a tapped reminder opens its net, which can be joined', async () => {
   act(() => notifications.open(notifications.getScheduled()[0].data));
   await pressButton('Join');
 
-  expect(await findByRole('button', /^Details of Tech Net/)).toBeOnTheScreen();
+  expect(await findByRole('button', /^Switch from Tech Net/)).toBeOnTheScreen();
 });
 
 test('denied notifications show a link to system settings', async () => {

@@ -169,3 +169,30 @@ test('signing out returns to the sign-in screen', async () => {
 
   expect(await findByRole('button', 'Sign in')).toBeOnTheScreen();
 });
+
+describe('the DMR ID suffix', () => {
+  async function enterSuffix(text) {
+    const app = await openSetting(/^TGIF/, {
+      prepare: ({deviceSettings}) => deviceSettings.update({dmrIdSuffix: 5}),
+    });
+    await pressButton('DMR ID suffix, 05');
+    await fillField('Number, 0 to 99', text);
+    await pressButton('Done');
+    return app.deviceSettings.values.getValue().dmrIdSuffix;
+  }
+
+  test.each([
+    [' 07 ', 7],
+    ['', null],
+  ])('typed as "%s" is saved as %s', async (text, expectedSuffix) => {
+    expect(await enterSuffix(text)).toBe(expectedSuffix);
+  });
+
+  test('is refused above 99', async () => {
+    await enterSuffix('100');
+
+    expect(
+      await findByRole('alert', 'Enter a number from 0 to 99.'),
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {useSavedServers} from '../../hooks/useSavedServers';
 import {Route} from '../../navigation/constants';
 import Button from '../Button';
@@ -16,6 +17,13 @@ const SavedServerPicker = ({networkId, value, errorMessage, onChange}) => {
     label: name,
     description: address,
   }));
+  const onlyAddress = options.length === 1 ? options[0].value : null;
+
+  useEffect(() => {
+    if (!value && onlyAddress) {
+      onChange(onlyAddress);
+    }
+  }, [value, onlyAddress, onChange]);
 
   return (
     <Field label="Server" errorMessage={errorMessage}>

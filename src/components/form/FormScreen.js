@@ -1,8 +1,8 @@
 import {useEffect} from 'react';
 import {useNavigation} from '@react-navigation/native';
+import Footer from '../Footer';
 import Screen from '../Screen';
 import ScrollContent from '../ScrollContent';
-import Toolbar from '../Toolbar';
 import DiscardGuard from './DiscardGuard';
 import SubmitButton from './SubmitButton';
 
@@ -26,9 +26,9 @@ const FormScreen = ({
   return (
     <Screen title={title} headerActions={headerActions}>
       <ScrollContent isForm>{children}</ScrollContent>
-      <Toolbar>
+      <Footer>
         <SubmitButton form={form} label={submitLabel} />
-      </Toolbar>
+      </Footer>
       <DiscardGuard hasChanges={isDirty && !isFinished} />
     </Screen>
   );

@@ -6,6 +6,7 @@ import {useSettings} from '../../hooks/useSettings';
 import {describeConnectionError} from '../../messages/connectionMessages';
 import {describeNamedTarget} from '../../messages/targetMessages';
 import {ErrorCode} from '../../radio/constants';
+import {ProxyMode} from '../../services/radio/constants';
 import {selectConnection} from '../../store/connectionSlice';
 import StatusCard from './StatusCard';
 
@@ -21,7 +22,7 @@ const ConnectionErrorCard = () => {
   const offersProxy = error.code === ErrorCode.NO_DIRECT_ANSWER;
 
   const handleUseProxy = async () => {
-    await updateSettings({echoLinkProxyMode: 'PUBLIC'});
+    await updateSettings({echoLinkProxyMode: ProxyMode.PUBLIC});
     radio.reconnect();
   };
 

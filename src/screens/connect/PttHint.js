@@ -5,6 +5,7 @@ import SecondaryText from '../../components/SecondaryText';
 import TextButton from '../../components/TextButton';
 import {useServices} from '../../context/ServicesContext';
 import {useObservable} from '../../hooks/useObservable';
+import {PttMode} from '../../hooks/usePtt';
 import {NoticeCode} from '../../radio/constants';
 import {selectTalker} from '../../store/heardSlice';
 import {FIXED_SIZE_FONT_SCALE} from '../../theme/typography';
@@ -76,7 +77,7 @@ const PttHint = ({ptt: {mode, gate, isToggle}}) => {
   const talker = useSelector(selectTalker);
 
   switch (mode) {
-    case 'locked':
+    case PttMode.LOCKED:
       return gate.route ? (
         <TextButton
           label={gate.actionLabel}
@@ -85,15 +86,15 @@ const PttHint = ({ptt: {mode, gate, isToggle}}) => {
       ) : (
         <MicrophoneHint label={gate.actionLabel} />
       );
-    case 'transmitting':
+    case PttMode.TRANSMITTING:
       return (
         <HintText>{isToggle ? 'Tap to listen' : 'Release to listen'}</HintText>
       );
-    case 'busy':
+    case PttMode.BUSY:
       return (
         <HintText>{`Wait for ${(talker && getStationLabel(talker)) ?? 'the other station'} to finish`}</HintText>
       );
-    case 'ready':
+    case PttMode.READY:
       return <ReadyHint />;
     default:
       return <HintText>You can talk once connected</HintText>;

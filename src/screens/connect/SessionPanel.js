@@ -1,6 +1,7 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import ScrollContent from '../../components/ScrollContent';
+import {useIsLandscapePhone} from '../../hooks/useIsLandscapePhone';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {ConnectionState} from '../../radio/constants';
 import {selectConnectionState} from '../../store/connectionSlice';
@@ -16,21 +17,34 @@ const selectIsTransmitting = state =>
 const SessionPanel = ({target}) => {
   const isShortWindow = useIsShortWindow();
   const isTransmitting = useSelector(selectIsTransmitting);
+  const isPttBeside = useIsLandscapePhone();
+
   return (
-    // A scroll or bounce would take the touch away from PTT.
-    <ScrollContent
-      scrollEnabled={!isTransmitting}
-      alwaysBounceVertical={false}
-      contentStyle={isShortWindow && styles.shortContent}>
-      <TargetCard target={target} />
-      <TalkerCard />
-      <PttPanel />
-      <ControlTiles target={target} />
-    </ScrollContent>
+    <View style={styles.panel}>
+      {/* A scroll or bounce would take the touch away from PTT. */}
+      <ScrollContent
+        scrollEnabled={!isTransmitting}
+        alwaysBounceVertical={false}
+        contentStyle={isShortWindow && styles.shortContent}
+        style={styles.cards}>
+        <TargetCard target={target} />
+        <TalkerCard />
+        {!isPttBeside && <PttPanel />}
+        <ControlTiles target={target} />
+      </ScrollContent>
+      {isPttBeside && (
+        <View style={styles.pttColumn}>
+          <PttPanel />
+        </View>
+      )}
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  panel: {flex: 1, flexDirection: 'row'},
+  cards: {flex: 3},
+  pttColumn: {flex: 2, paddingTop: spacing.sm, paddingRight: spacing.lg},
   shortContent: {gap: spacing.sm, paddingVertical: spacing.sm},
 });
 

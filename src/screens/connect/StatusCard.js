@@ -33,7 +33,7 @@ const StatusCard = ({icon, tone, title, subtitle, message, children}) => {
 
 const createStyles = colors =>
   StyleSheet.create({
-    card: {alignItems: 'center', gap: spacing.xs},
+    card: {alignItems: 'center', gap: spacing.xs, padding: spacing.md},
     disc: {
       marginVertical: spacing.xs,
       padding: 14,

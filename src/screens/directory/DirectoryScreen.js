@@ -2,15 +2,14 @@ import {useState} from 'react';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ChoiceSheet from '../../components/ChoiceSheet';
-import Column from '../../components/Column';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
+import ListLayout from '../../components/list/ListLayout';
 import LoadingList from '../../components/list/LoadingList';
 import LoadFailure from '../../components/LoadFailure';
 import NetworkSelector from '../../components/NetworkSelector';
 import NoResults from '../../components/NoResults';
 import SearchField from '../../components/SearchField';
-import Toolbar from '../../components/Toolbar';
 import {useProfile} from '../../hooks/useAccount';
 import {useDirectoryList} from '../../hooks/useDirectoryList';
 import {useDisclosure} from '../../hooks/useDisclosure';
@@ -116,46 +115,48 @@ const DirectoryScreen = ({navigation}) => {
   };
 
   return (
-    <Column isFlexible>
-      <Toolbar>
-        <NetworkSelector
-          isScrollable
-          networkId={network.id}
-          onChange={selectNetwork}
-        />
-        <SearchField
-          label="Search the directory"
-          placeholder={`${capitalizeText(network.targetNoun)} or place`}
-          value={query}
-          onChange={setQuery}>
-          <IconButton
-            variant="outlined"
-            icon="sort"
-            label="Sort"
-            onPress={sortSheet.open}
+    <ListLayout
+      controls={
+        <>
+          <NetworkSelector
+            isScrollable
+            networkId={network.id}
+            onChange={selectNetwork}
           />
-          <IconButton
-            variant="outlined"
-            icon="star-outline"
-            label="Favorites"
-            onPress={() => navigation.navigate(Route.FAVORITES)}
+          <SearchField
+            label="Search the directory"
+            placeholder={`${capitalizeText(network.targetNoun)} or place`}
+            value={query}
+            onChange={setQuery}>
+            <IconButton
+              variant="outlined"
+              icon="sort"
+              label="Sort"
+              onPress={sortSheet.open}
+            />
+            <IconButton
+              variant="outlined"
+              icon="star-outline"
+              label="Favorites"
+              onPress={() => navigation.navigate(Route.FAVORITES)}
+            />
+          </SearchField>
+          {isShowingCache && (
+            <Banner
+              icon="cloud-off-outline"
+              message={`${isOnline ? 'Couldn’t update.' : 'You’re offline.'} Showing the saved list.`}
+              action={isOnline && {label: 'Retry', onPress: refresh}}
+            />
+          )}
+          <ListSummary
+            network={network}
+            list={list}
+            matchCount={rows.length}
+            action={entryAction}
+            onRefresh={refresh}
           />
-        </SearchField>
-        {isShowingCache && (
-          <Banner
-            icon="cloud-off-outline"
-            message={`${isOnline ? 'Couldn’t update.' : 'You’re offline.'} Showing the saved list.`}
-            action={isOnline && {label: 'Retry', onPress: refresh}}
-          />
-        )}
-        <ListSummary
-          network={network}
-          list={list}
-          matchCount={rows.length}
-          action={entryAction}
-          onRefresh={refresh}
-        />
-      </Toolbar>
+        </>
+      }>
       {renderContent()}
       {sortSheet.isOpen && (
         <ChoiceSheet
@@ -168,7 +169,7 @@ const DirectoryScreen = ({navigation}) => {
           onClose={sortSheet.close}
         />
       )}
-    </Column>
+    </ListLayout>
   );
 };
 

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {z} from 'zod';
+import Footer from '../../components/Footer';
 import SubmitButton from '../../components/form/SubmitButton';
 import TargetFields from '../../components/form/TargetFields';
 import {targetSchema} from '../../components/form/targetSchema';
@@ -10,7 +11,6 @@ import SwitchRow from '../../components/list/SwitchRow';
 import GateBanner from '../../components/connection/GateBanner';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
-import Toolbar from '../../components/Toolbar';
 import {useServices} from '../../context/ServicesContext';
 import {useAppForm} from '../../hooks/useAppForm';
 import {useConnect} from '../../hooks/useConnect';
@@ -73,9 +73,9 @@ const EnterTargetScreen = ({route}) => {
           />
         )}
       </ScrollContent>
-      <Toolbar>
+      <Footer>
         <SubmitButton form={form} icon="link-variant" label="Connect" />
-      </Toolbar>
+      </Footer>
     </Screen>
   );
 };

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
 import Row from '../../components/Row';
-import SecondaryText from '../../components/SecondaryText';
 import TextButton from '../../components/TextButton';
 import TimeAgo from '../../components/TimeAgo';
 import Touchable from '../../components/Touchable';
@@ -20,16 +20,14 @@ const ListSummary = ({network, list, matchCount, action, onRefresh}) => {
           accessibilityHint="Updates the list"
           onPress={onRefresh}
           style={styles.summary}>
-          <TimeAgo
-            timestamp={list.fetchedAt}
-            prefix={`${countText} · last updated `}
-          />
+          <AppText variant="secondaryStrong">{countText}</AppText>
+          <TimeAgo timestamp={list.fetchedAt} prefix="Last updated " />
         </Touchable>
       ) : (
         <View style={styles.summary}>
-          <SecondaryText>
+          <AppText variant="secondaryStrong">
             {list.status === LoadStatus.READY ? countText : network.label}
-          </SecondaryText>
+          </AppText>
         </View>
       )}
       <TextButton {...action} />
@@ -39,7 +37,7 @@ const ListSummary = ({network, list, matchCount, action, onRefresh}) => {
 
 const styles = StyleSheet.create({
   // The touch targets overlap the gaps around the line.
-  row: {marginTop: -spacing.sm, marginBottom: -spacing.md},
+  row: {marginTop: -spacing.xs, marginBottom: -spacing.sm},
   summary: {flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center'},
 });
 

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import ChipGroup from '../../components/ChipGroup';
-import Stepper from '../../components/form/Stepper';
+import NumberRow from '../../components/form/NumberRow';
 import LinkRow from '../../components/list/LinkRow';
 import ListGroup from '../../components/list/ListGroup';
 import SavedServerPicker from '../../components/connection/SavedServerPicker';
@@ -40,13 +40,12 @@ const DgIdChoice = ({target, onChange}) => {
     });
   return (
     <ListGroup>
-      <Stepper
+      <NumberRow
+        icon="account-group-outline"
         label="DG-ID"
+        hint="It selects a room on reflectors that have several. Most need none."
         value={Number(dgId)}
-        minimum={0}
         maximum={MAX_DG_ID}
-        step={1}
-        formatValue={String}
         onChange={handleChange}
       />
     </ListGroup>

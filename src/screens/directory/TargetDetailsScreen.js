@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import Footer from '../../components/Footer';
 import DetailList from '../../components/list/DetailList';
 import ListGroup from '../../components/list/ListGroup';
 import NetRow from '../../components/nets/NetRow';
@@ -16,7 +17,6 @@ import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import SecondaryText from '../../components/SecondaryText';
 import SectionHeader from '../../components/SectionHeader';
-import Toolbar from '../../components/Toolbar';
 import {useServices} from '../../context/ServicesContext';
 import {useConnect} from '../../hooks/useConnect';
 import {useConnectGate} from '../../hooks/useConnectGate';
@@ -110,14 +110,14 @@ const TargetDetailsScreen = ({route}) => {
           }}
         />
       </ScrollContent>
-      <Toolbar>
+      <Footer>
         <Button
           icon="link-variant"
           label={isActive ? 'Go to Connect' : 'Connect'}
           disabled={gate !== null}
           onPress={() => connectTo(target)}
         />
-      </Toolbar>
+      </Footer>
     </Screen>
   );
 };

@@ -45,6 +45,7 @@ const FavoritesScreen = () => {
   const handleRemove = (favorite, index) => {
     favorites.remove(favorite).catch(showError);
     showToast({
+      topic: 'removedFavorite',
       message: `Removed ${favorite.name}`,
       action: {
         label: 'Undo',

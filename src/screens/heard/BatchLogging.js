@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import Button from '../../components/Button';
+import Footer from '../../components/Footer';
 import CheckboxRow from '../../components/list/CheckboxRow';
 import ListGroup from '../../components/list/ListGroup';
 import Sheet from '../../components/Sheet';
-import Toolbar from '../../components/Toolbar';
 import {useServices} from '../../context/ServicesContext';
 import {useLogStations} from '../../hooks/useLogStations';
 import {useObservable} from '../../hooks/useObservable';
@@ -26,12 +26,16 @@ const CheckInSheet = ({entries, onClose}) => {
   };
 
   return (
-    <Sheet title="Log check-ins" onClose={onClose}>
-      <Button
-        label={`Log ${formatCount(selectedEntries.length, 'station')}`}
-        disabled={selectedEntries.length === 0}
-        onPress={handleLog}
-      />
+    <Sheet
+      title="Log check-ins"
+      onClose={onClose}
+      footer={
+        <Button
+          label={`Log ${formatCount(selectedEntries.length, 'station')}`}
+          disabled={selectedEntries.length === 0}
+          onPress={handleLog}
+        />
+      }>
       <ListGroup>
         {entries.map(entry => (
           <CheckboxRow
@@ -60,14 +64,14 @@ const BatchLogging = ({entries}) => {
   return (
     <>
       {unloggedEntries.length > 1 && (
-        <Toolbar>
+        <Footer>
           <Button
             variant="secondary"
             icon="playlist-plus"
             label="Log check-ins"
             onPress={() => setSheetEntries(unloggedEntries)}
           />
-        </Toolbar>
+        </Footer>
       )}
       {sheetEntries && (
         <CheckInSheet

@@ -6,9 +6,9 @@ import Chip from '../../components/Chip';
 import Column from '../../components/Column';
 import EmptyState from '../../components/EmptyState';
 import HeardList from '../../components/connection/HeardList';
+import ListLayout from '../../components/list/ListLayout';
 import Row from '../../components/Row';
 import SecondaryText from '../../components/SecondaryText';
-import Toolbar from '../../components/Toolbar';
 import {Route} from '../../navigation/constants';
 import {getNetwork} from '../../radio/networks';
 import {selectActiveTarget} from '../../store/connectionSlice';
@@ -61,8 +61,8 @@ const HeardScreen = ({navigation}) => {
   const entries = useSelector(selectHeardEntries);
 
   return (
-    <Column isFlexible>
-      <Toolbar>
+    <ListLayout
+      controls={
         <Row style={styles.heading}>
           <Column style={styles.title}>
             <AppText variant="bodyStrong" numberOfLines={1}>
@@ -83,14 +83,14 @@ const HeardScreen = ({navigation}) => {
             onPress={() => navigation.navigate(Route.RECORDINGS)}
           />
         </Row>
-      </Toolbar>
+      }>
       {entries.length === 0 ? (
         <NobodyHeard navigation={navigation} />
       ) : (
         <HeardList entries={entries} />
       )}
       <BatchLogging entries={entries} />
-    </Column>
+    </ListLayout>
   );
 };
 

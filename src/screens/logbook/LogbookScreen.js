@@ -1,15 +1,14 @@
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../components/Button';
-import Column from '../../components/Column';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
+import ListLayout from '../../components/list/ListLayout';
 import LoadingList from '../../components/list/LoadingList';
 import LoadFailure from '../../components/LoadFailure';
 import NoResults from '../../components/NoResults';
 import SearchField from '../../components/SearchField';
 import SyncBanner from '../../components/SyncBanner';
-import Toolbar from '../../components/Toolbar';
 import {useServices} from '../../context/ServicesContext';
 import {useErrorToast} from '../../hooks/useErrorToast';
 import {useObservable} from '../../hooks/useObservable';
@@ -94,35 +93,37 @@ const LogbookScreen = ({navigation}) => {
   };
 
   return (
-    <Column isFlexible>
-      <Toolbar>
-        <SyncBanner offlineMessage="You’re offline. New contacts will sync later." />
-        {hasContacts && !selectedIds && query === '' && (
-          <LogbookTotals totals={totals} />
-        )}
-        {selectedIds && (
-          <SelectionBar
-            items={items}
-            selectedIds={selectedIds}
-            onSelectionChange={setSelectedIds}
-            onUpload={handleUpload}
-          />
-        )}
-        {hasContacts && (
-          <SearchField
-            label="Search the logbook"
-            placeholder="Callsign, name or country"
-            value={query}
-            onChange={setQuery}>
-            <IconButton
-              variant="outlined"
-              icon="dots-horizontal"
-              label="Logbook actions"
-              onPress={() => setSheetPage({name: 'menu'})}
+    <ListLayout
+      controls={
+        <>
+          <SyncBanner offlineMessage="You’re offline. New contacts will sync later." />
+          {hasContacts && !selectedIds && query === '' && (
+            <LogbookTotals totals={totals} />
+          )}
+          {selectedIds && (
+            <SelectionBar
+              items={items}
+              selectedIds={selectedIds}
+              onSelectionChange={setSelectedIds}
+              onUpload={handleUpload}
             />
-          </SearchField>
-        )}
-      </Toolbar>
+          )}
+          {hasContacts && (
+            <SearchField
+              label="Search the logbook"
+              placeholder="Callsign, name or country"
+              value={query}
+              onChange={setQuery}>
+              <IconButton
+                variant="outlined"
+                icon="dots-horizontal"
+                label="Logbook actions"
+                onPress={() => setSheetPage({name: 'menu'})}
+              />
+            </SearchField>
+          )}
+        </>
+      }>
       {renderContent()}
       {sheetPage && (
         <LogbookSheet
@@ -131,7 +132,7 @@ const LogbookScreen = ({navigation}) => {
           onStartSelection={() => setSelectedIds(new Set())}
         />
       )}
-    </Column>
+    </ListLayout>
   );
 };
 

@@ -7,10 +7,10 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import CardList from '../../components/list/CardList';
+import ListLayout from '../../components/list/ListLayout';
 import LoadingList from '../../components/list/LoadingList';
 import PermissionBanner from '../../components/PermissionBanner';
 import Screen from '../../components/Screen';
-import Toolbar from '../../components/Toolbar';
 import {useServices} from '../../context/ServicesContext';
 import {useTheme} from '../../context/ThemeContext';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
@@ -86,31 +86,35 @@ const MapScreen = () => {
 
   return (
     <Screen title="M17 map">
-      <Toolbar>
-        <Card style={[styles.map, isShortWindow && styles.shortMap]}>
-          <StationMap
-            markers={markers}
-            ownPosition={ownPosition}
-            selectedId={selectedId}
-            onSelect={setSelectedId}
-            {...theme}
-          />
-        </Card>
-        {errorCode && (
-          <Banner
-            icon="cloud-off-outline"
-            message="Couldn’t get stations that others heard."
-            action={{label: 'Retry', onPress: () => positions.refresh()}}
-          />
-        )}
-        <PermissionBanner
-          name="location"
-          icon="crosshairs-gps"
-          tone="accent"
-          message="Show your own position? It never leaves this device."
-        />
-      </Toolbar>
-      {renderList()}
+      <ListLayout
+        controls={
+          <>
+            <Card style={[styles.map, isShortWindow && styles.shortMap]}>
+              <StationMap
+                markers={markers}
+                ownPosition={ownPosition}
+                selectedId={selectedId}
+                onSelect={setSelectedId}
+                {...theme}
+              />
+            </Card>
+            {errorCode && (
+              <Banner
+                icon="cloud-off-outline"
+                message="Couldn’t get stations that others heard."
+                action={{label: 'Retry', onPress: () => positions.refresh()}}
+              />
+            )}
+            <PermissionBanner
+              name="location"
+              icon="crosshairs-gps"
+              tone="accent"
+              message="Show your own position? It never leaves this device."
+            />
+          </>
+        }>
+        {renderList()}
+      </ListLayout>
     </Screen>
   );
 };

@@ -4,6 +4,7 @@ import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
+import Footer from '../../components/Footer';
 import IconButton from '../../components/IconButton';
 import DetailList from '../../components/list/DetailList';
 import LinkRow from '../../components/list/LinkRow';
@@ -16,7 +17,6 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import SectionHeader from '../../components/SectionHeader';
-import Toolbar from '../../components/Toolbar';
 import {useConnect} from '../../hooks/useConnect';
 import {useConnectGate} from '../../hooks/useConnectGate';
 import {useNets} from '../../hooks/useNets';
@@ -93,7 +93,7 @@ const NetDetails = ({net, occurrences, currentTime, onPlan}) => {
           </>
         )}
       </ScrollContent>
-      <Toolbar>
+      <Footer>
         <ButtonRow>
           <Button
             variant="secondary"
@@ -107,7 +107,7 @@ const NetDetails = ({net, occurrences, currentTime, onPlan}) => {
             onPress={() => connectTo(net)}
           />
         </ButtonRow>
-      </Toolbar>
+      </Footer>
     </>
   );
 };

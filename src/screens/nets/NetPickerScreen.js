@@ -1,13 +1,14 @@
 import {useState} from 'react';
 import Icon from '../../components/Icon';
 import CardList from '../../components/list/CardList';
+import ListLayout from '../../components/list/ListLayout';
 import NetRow from '../../components/nets/NetRow';
 import NoResults from '../../components/NoResults';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
-import Toolbar from '../../components/Toolbar';
 import {useNets} from '../../hooks/useNets';
 import {Route} from '../../navigation/constants';
+import NetsFallback from './NetsFallback';
 
 const NetPickerScreen = ({navigation}) => {
   const {nets, currentTime} = useNets();
@@ -27,29 +28,33 @@ const NetPickerScreen = ({navigation}) => {
 
   return (
     <Screen title="Plan a net">
-      <Toolbar>
-        <SearchField
-          label="Search nets to plan"
-          placeholder="Name, network or day"
-          value={query}
-          onChange={setQuery}
-        />
-      </Toolbar>
-      {occurrences.length > 0 ? (
-        <CardList
-          items={occurrences}
-          renderRow={renderRow}
-          scrollResetKey={query}
-        />
-      ) : (
-        <NoResults
-          query={query}
-          action={{
-            label: 'Add your own net',
-            onPress: () => navigation.navigate(Route.NET_FORM),
-          }}
-        />
-      )}
+      <ListLayout
+        controls={
+          <SearchField
+            label="Search nets to plan"
+            placeholder="Name, network or day"
+            value={query}
+            onChange={setQuery}
+          />
+        }>
+        {occurrences.length > 0 ? (
+          <CardList
+            items={occurrences}
+            renderRow={renderRow}
+            scrollResetKey={query}
+          />
+        ) : (
+          <NetsFallback>
+            <NoResults
+              query={query}
+              action={{
+                label: 'Add your own net',
+                onPress: () => navigation.navigate(Route.NET_FORM),
+              }}
+            />
+          </NetsFallback>
+        )}
+      </ListLayout>
     </Screen>
   );
 };

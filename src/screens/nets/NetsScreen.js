@@ -2,21 +2,18 @@ import {useMemo, useState} from 'react';
 import moment from 'moment';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import Column from '../../components/Column';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
-import LoadingList from '../../components/list/LoadingList';
-import LoadFailure from '../../components/LoadFailure';
+import ListLayout from '../../components/list/ListLayout';
 import MenuSheet from '../../components/MenuSheet';
 import NoResults from '../../components/NoResults';
 import SearchField from '../../components/SearchField';
-import Toolbar from '../../components/Toolbar';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useNets} from '../../hooks/useNets';
 import {Route} from '../../navigation/constants';
-import {LoadStatus} from '../../services/constants';
 import DayStrip from './DayStrip';
 import NetSchedule from './NetSchedule';
+import NetsFallback from './NetsFallback';
 import ReminderBanner from './ReminderBanner';
 
 const NetsScreen = ({navigation}) => {
@@ -60,62 +57,55 @@ const NetsScreen = ({navigation}) => {
         />
       );
     }
-    if (netsState.status === LoadStatus.LOADING) {
-      return <LoadingList label="Loading nets" />;
-    }
-    if (netsState.status === LoadStatus.ERROR && !hasNets) {
-      return (
-        <LoadFailure
-          title="Couldn’t load nets"
-          errorCode={netsState.errorCode}
-          isRetrying={netsState.isRefreshing}
-          onRetry={handleRefresh}
-        />
-      );
-    }
-    return isSearching ? (
-      <NoResults query={query} action={addNetAction} />
-    ) : (
-      <EmptyState
-        icon="calendar-blank-outline"
-        title={dayOffset === 0 ? 'No more nets today' : 'No nets that day'}
-        message="Pick another day, or add a net that you know of.">
-        <Button variant="secondary" {...addNetAction} />
-      </EmptyState>
+    return (
+      <NetsFallback>
+        {isSearching ? (
+          <NoResults query={query} action={addNetAction} />
+        ) : (
+          <EmptyState
+            icon="calendar-blank-outline"
+            title={dayOffset === 0 ? 'No more nets today' : 'No nets that day'}
+            message="Pick another day, or add a net that you know of.">
+            <Button variant="secondary" {...addNetAction} />
+          </EmptyState>
+        )}
+      </NetsFallback>
     );
   };
 
   return (
-    <Column isFlexible>
-      <Toolbar>
-        <SearchField
-          label="Search nets"
-          placeholder="Name, network or day"
-          value={query}
-          onChange={setQuery}>
-          <IconButton
-            variant="outlined"
-            icon="calendar-plus"
-            label="Plan or add a net"
-            onPress={menu.open}
-          />
-        </SearchField>
-        {!isSearching && (
-          <DayStrip
-            currentTime={currentTime}
-            dayOffset={dayOffset}
-            onChange={setDayOffset}
-          />
-        )}
-        <ReminderBanner />
-        {hasNets && netsState.errorCode && (
-          <Banner
-            icon="cloud-off-outline"
-            message="Couldn’t update. Showing saved nets."
-            action={{label: 'Retry', onPress: handleRefresh}}
-          />
-        )}
-      </Toolbar>
+    <ListLayout
+      controls={
+        <>
+          <SearchField
+            label="Search nets"
+            placeholder="Name, network or day"
+            value={query}
+            onChange={setQuery}>
+            <IconButton
+              variant="outlined"
+              icon="calendar-plus"
+              label="Plan or add a net"
+              onPress={menu.open}
+            />
+          </SearchField>
+          {!isSearching && (
+            <DayStrip
+              currentTime={currentTime}
+              dayOffset={dayOffset}
+              onChange={setDayOffset}
+            />
+          )}
+          <ReminderBanner />
+          {hasNets && netsState.errorCode && (
+            <Banner
+              icon="cloud-off-outline"
+              message="Couldn’t update. Showing saved nets."
+              action={{label: 'Retry', onPress: handleRefresh}}
+            />
+          )}
+        </>
+      }>
       {renderContent()}
       {menu.isOpen && (
         <MenuSheet
@@ -136,7 +126,7 @@ const NetsScreen = ({navigation}) => {
           ]}
         />
       )}
-    </Column>
+    </ListLayout>
   );
 };
 

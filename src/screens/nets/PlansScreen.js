@@ -2,6 +2,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Column from '../../components/Column';
 import EmptyState from '../../components/EmptyState';
+import Footer from '../../components/Footer';
 import Icon from '../../components/Icon';
 import ListGroup from '../../components/list/ListGroup';
 import PressableRow from '../../components/list/PressableRow';
@@ -9,7 +10,6 @@ import TargetLine from '../../components/connection/TargetLine';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import SecondaryText from '../../components/SecondaryText';
-import Toolbar from '../../components/Toolbar';
 import {useServices} from '../../context/ServicesContext';
 import {useObservable} from '../../hooks/useObservable';
 import {Route} from '../../navigation/constants';
@@ -74,7 +74,7 @@ const PlansScreen = ({navigation}) => {
               ))}
             </ListGroup>
           </ScrollContent>
-          <Toolbar>{planButton}</Toolbar>
+          <Footer>{planButton}</Footer>
         </>
       )}
     </Screen>

@@ -2,9 +2,9 @@ import {useEffect} from 'react';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import CardList from '../../components/list/CardList';
+import ListLayout from '../../components/list/ListLayout';
 import Screen from '../../components/Screen';
 import SecondaryText from '../../components/SecondaryText';
-import Toolbar from '../../components/Toolbar';
 import {useServices} from '../../context/ServicesContext';
 import {useObservable} from '../../hooks/useObservable';
 import {useOpenTab} from '../../hooks/useOpenTab';
@@ -33,12 +33,12 @@ const RecordingsScreen = () => {
           />
         </EmptyState>
       ) : (
-        <>
-          <Toolbar>
+        <ListLayout
+          controls={
             <SecondaryText>{`${formatCount(list.length, 'recording')}, kept on this device only`}</SecondaryText>
-          </Toolbar>
+          }>
           <CardList items={list} renderRow={renderRow} />
-        </>
+        </ListLayout>
       )}
     </Screen>
   );

@@ -4,12 +4,12 @@ import Button from '../../components/Button';
 import Column from '../../components/Column';
 import EmptyState from '../../components/EmptyState';
 import CardList from '../../components/list/CardList';
+import ListLayout from '../../components/list/ListLayout';
 import PressableRow from '../../components/list/PressableRow';
 import LoadFailure from '../../components/LoadFailure';
 import LoadingList from '../../components/list/LoadingList';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
-import Toolbar from '../../components/Toolbar';
 import {useServices} from '../../context/ServicesContext';
 import {Route} from '../../navigation/constants';
 import {INBOX_QUERY_KEY} from './constants';
@@ -79,13 +79,15 @@ const ReportInboxScreen = ({navigation}) => {
 
   return (
     <Screen title="Reports inbox">
-      <Toolbar>
-        <SectionHeader
-          title="Newest first"
-          action={{label: 'Refresh', onPress: handleRefresh}}
-        />
-      </Toolbar>
-      {renderContent()}
+      <ListLayout
+        controls={
+          <SectionHeader
+            title="Newest first"
+            action={{label: 'Refresh', onPress: handleRefresh}}
+          />
+        }>
+        {renderContent()}
+      </ListLayout>
     </Screen>
   );
 };

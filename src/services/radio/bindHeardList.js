@@ -11,6 +11,9 @@ import {
 import {subscribeToSelector} from '../../store/subscribeToSelector';
 import {combineCleanups} from '../../utils/combineCleanups';
 
+// A brief key-up would otherwise read 0:00.
+const MIN_DURATION_SEC = 1;
+
 const omitUnknownFields = fields =>
   Object.fromEntries(
     Object.entries(fields).filter(
@@ -80,7 +83,9 @@ export function bindHeardList({connection, store, lookup, positions}) {
     connection.on(ConnectionEvent.TALKER_START, handleTalker),
     connection.on(ConnectionEvent.TALKER_UPDATE, handleTalker),
     connection.on(ConnectionEvent.TALKER_END, ({durationMs}) =>
-      store.dispatch(endTalker(Math.round(durationMs / 1000))),
+      store.dispatch(
+        endTalker(Math.max(MIN_DURATION_SEC, Math.round(durationMs / 1000))),
+      ),
     ),
   );
 }

@@ -2,6 +2,7 @@ import {combineCleanups} from '../../utils/combineCleanups';
 import {createObservable} from '../../utils/createObservable';
 import {formatServerAddress} from '../../utils/serverAddress';
 import {SecretName} from '../constants';
+import {ProxyMode} from './constants';
 
 // Full duplex on the phone's own speakers would feed the network back into itself.
 const HEADSET_ROUTE_TYPES = ['bluetooth', 'wired'];
@@ -27,7 +28,7 @@ export function createEngineSettings({
     echoLinkProxyHost,
     echoLinkProxyPort,
   }) {
-    if (echoLinkProxyMode === 'CUSTOM') {
+    if (echoLinkProxyMode === ProxyMode.CUSTOM) {
       return {
         server: formatServerAddress({
           host: echoLinkProxyHost,
@@ -36,7 +37,7 @@ export function createEngineSettings({
         password: credentials.getSecret(SecretName.ECHOLINK_PROXY),
       };
     }
-    return echoLinkProxyMode === 'PUBLIC' ? {isPublic: true} : null;
+    return echoLinkProxyMode === ProxyMode.PUBLIC ? {isPublic: true} : null;
   }
 
   function deriveValues() {

@@ -48,3 +48,10 @@ test('another target starts with an empty list', async () => {
 
   expect(getEntries()).toEqual([]);
 });
+
+test('a brief key-up lasts one second', async () => {
+  await app.startReception({callsign: 'VK2XYZ', durationSec: 0.2});
+  await app.waitForState('CONNECTED');
+
+  expect(getEntries()[0]).toMatchObject({callsign: 'VK2XYZ', durationSec: 1});
+});

@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import Field from '../../../components/form/Field';
-import Stepper from '../../../components/form/Stepper';
+import NumberRow from '../../../components/form/NumberRow';
 import LinkRow from '../../../components/list/LinkRow';
 import ListGroup from '../../../components/list/ListGroup';
 import GateBanner from '../../../components/connection/GateBanner';
@@ -23,27 +22,21 @@ const STATION_GATE_REASONS = [
   GateReason.DMR_ID_REQUIRED,
 ];
 
-const formatSuffix = suffix =>
-  suffix === 0 ? 'None' : String(suffix).padStart(2, '0');
+const MAX_DMR_ID_SUFFIX = 99;
 
 const DmrIdSuffix = () => {
   const [{dmrIdSuffix}, updateDeviceSettings] = useDeviceSettings();
   return (
-    <Field hint="Give each device and hotspot its own suffix, so that they can be connected together.">
-      <ListGroup>
-        <Stepper
-          label="DMR ID suffix"
-          value={dmrIdSuffix ?? 0}
-          minimum={0}
-          maximum={99}
-          step={1}
-          formatValue={formatSuffix}
-          onChange={suffix =>
-            updateDeviceSettings({dmrIdSuffix: suffix || null})
-          }
-        />
-      </ListGroup>
-    </Field>
+    <ListGroup>
+      <NumberRow
+        icon="numeric"
+        label="DMR ID suffix"
+        hint="Give each device and hotspot its own suffix, so that they can be connected together."
+        value={dmrIdSuffix}
+        maximum={MAX_DMR_ID_SUFFIX}
+        onChange={suffix => updateDeviceSettings({dmrIdSuffix: suffix || null})}
+      />
+    </ListGroup>
   );
 };
 

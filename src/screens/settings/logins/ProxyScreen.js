@@ -9,19 +9,20 @@ import {useAppForm} from '../../../hooks/useAppForm';
 import {useSettings} from '../../../hooks/useSettings';
 import {PROXY_MODE_LABELS} from '../../../messages/targetMessages';
 import {SecretName} from '../../../services/constants';
+import {ProxyMode} from '../../../services/radio/constants';
+import {DEFAULT_SETTINGS} from '../../../services/settings/constants';
 import {customProxySchema} from '../../../utils/formSchemas';
 import UnlockBanner from './UnlockBanner';
 
-const DEFAULT_PROXY_PORT = 8100;
 const noFieldsSchema = z.object({});
 
 const MODE_OPTIONS = [
-  {value: 'DIRECT', description: 'Works on most home Wi-Fi'},
+  {value: ProxyMode.DIRECT, description: 'Works on most home Wi-Fi'},
   {
-    value: 'PUBLIC',
+    value: ProxyMode.PUBLIC,
     description: 'For mobile data. Volunteers share these for brief use.',
   },
-  {value: 'CUSTOM', description: 'One that you or your club runs'},
+  {value: ProxyMode.CUSTOM, description: 'One that you or your club runs'},
 ].map(option => ({...option, label: PROXY_MODE_LABELS[option.value]}));
 
 const ProxyScreen = () => {
@@ -29,12 +30,14 @@ const ProxyScreen = () => {
   const [{echoLinkProxyMode, echoLinkProxyHost, echoLinkProxyPort}] =
     useSettings();
   const [mode, setMode] = useState(echoLinkProxyMode);
-  const isCustom = mode === 'CUSTOM';
+  const isCustom = mode === ProxyMode.CUSTOM;
   const form = useAppForm({
     schema: isCustom ? customProxySchema : noFieldsSchema,
     defaultValues: {
       echoLinkProxyHost: echoLinkProxyHost ?? '',
-      echoLinkProxyPort: String(echoLinkProxyPort ?? DEFAULT_PROXY_PORT),
+      echoLinkProxyPort: String(
+        echoLinkProxyPort ?? DEFAULT_SETTINGS.echoLinkProxyPort,
+      ),
       secret: credentials.getSecret(SecretName.ECHOLINK_PROXY) ?? '',
     },
     onSubmit: async ({secret, ...address}) => {

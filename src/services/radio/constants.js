@@ -1,0 +1,5 @@
+export const ProxyMode = Object.freeze({
+  DIRECT: 'DIRECT',
+  PUBLIC: 'PUBLIC',
+  CUSTOM: 'CUSTOM',
+});
