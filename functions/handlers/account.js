@@ -1,6 +1,6 @@
 import {HttpsError} from 'firebase-functions/https';
 import {deleteAccountData, updateProfile} from '../repositories/accounts.js';
-import {profileChangeSchema} from '../schemas/index.js';
+import {DELETION_TIMEOUT_SEC, profileChangeSchema} from '../schemas/index.js';
 import {defineCallable} from './defineCallable.js';
 
 const MAX_SIGN_IN_AGE_SEC = 300;
@@ -16,7 +16,7 @@ export const saveProfile = defineCallable(
 
 export const deleteAccount = defineCallable(
   // An interrupted deletion is finished by calling again.
-  {allowsDeletedAccount: true, options: {timeoutSeconds: 540}},
+  {allowsDeletedAccount: true, options: {timeoutSeconds: DELETION_TIMEOUT_SEC}},
   async (input, auth) => {
     if (Date.now() / 1000 - auth.token.auth_time > MAX_SIGN_IN_AGE_SEC) {
       throw new HttpsError(

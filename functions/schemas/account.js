@@ -1,5 +1,13 @@
 import {z} from 'zod';
-import {allowBlank, dmrIdSchema, formatCallsign, gridSchema} from './fields.js';
+import {
+  allowBlank,
+  dmrIdSchema,
+  formatTypedCallsign,
+  gridSchema,
+} from './fields.js';
+
+/** Deleting a large logbook takes minutes. */
+export const DELETION_TIMEOUT_SEC = 540;
 
 const MIN_PASSWORD_LENGTH = 8;
 // A base callsign of 3 to 7 characters, then an optional /suffix.
@@ -16,7 +24,7 @@ const newPasswordSchema = z
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`);
 const ownCallsignSchema = z
   .string()
-  .overwrite(formatCallsign)
+  .overwrite(formatTypedCallsign)
   .regex(
     OWN_CALLSIGN_PATTERN,
     'Enter a valid callsign, such as W1AW or G0XYZ/P.',

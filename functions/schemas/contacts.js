@@ -7,7 +7,7 @@ import {
   networkSchema,
   stationCallsignSchema,
 } from './fields.js';
-import {dateSchema, timeOfDaySchema} from './times.js';
+import {dateSchema, utcTimeOfDaySchema} from './times.js';
 
 export const BANDS = [
   '2m',
@@ -77,7 +77,7 @@ export const contactSchema = z.object({
 /** A contact as the form holds it, with its start as UTC `date` and `time` text. */
 export const contactFormSchema = contactSchema
   .omit({qsoStart: true, qsoEnd: true})
-  .extend({date: dateSchema, time: timeOfDaySchema})
+  .extend({date: dateSchema, time: utcTimeOfDaySchema})
   .transform(({date, time, ...fields}) => ({
     ...fields,
     qsoStart: Date.parse(`${date}T${time}:00Z`),

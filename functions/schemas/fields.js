@@ -22,6 +22,20 @@ const HOST_PATTERN = /^[a-z0-9]([a-z0-9._-]{0,251}[a-z0-9])?$/;
 const MAX_PORT = 65535;
 const MAX_DMR_ID = 0xffffff;
 
+// Zero-width and direction marks, which text copied from a web page can hold.
+const INVISIBLE_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060]/g;
+
+/** Also converts the full-width characters of East Asian keyboards, and no-break spaces. */
+export const normalizeTypedText = text =>
+  text.normalize('NFKC').replace(INVISIBLE_PATTERN, '').trim();
+
+const removeSpaces = text => normalizeTypedText(text).replace(/\s/g, '');
+
+function parseDigits(value) {
+  const digits = typeof value === 'string' ? removeSpaces(value) : '';
+  return /^\d+$/.test(digits) ? Number(digits) : value;
+}
+
 const isBlank = value =>
   value === undefined || (typeof value === 'string' && value.trim() === '');
 
@@ -31,7 +45,7 @@ export const allowBlank = schema =>
     .preprocess(value => (isBlank(value) ? null : value), schema.nullable())
     .default(null);
 
-export const createTextSchema = maxLength =>
+const createTextSchema = maxLength =>
   z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`);
 
 export const createRequiredTextSchema = (maxLength, message) =>
@@ -42,13 +56,7 @@ export const createOptionalTextSchema = maxLength =>
 
 /** Accepts a number, or its digits as typed into a text field. */
 export const createIntegerSchema = ({min, max}, message) =>
-  z.preprocess(
-    value =>
-      typeof value === 'string' && /^\s*\d+\s*$/.test(value)
-        ? Number(value)
-        : value,
-    z.int(message).min(min, message).max(max, message),
-  );
+  z.preprocess(parseDigits, z.int(message).min(min, message).max(max, message));
 
 /** Writes a grid square in its conventional case, such as FN31pr. */
 export const formatGrid = grid =>
@@ -57,6 +65,9 @@ export const formatGrid = grid =>
 /** Operators also write zero as Ø. */
 export const formatCallsign = text =>
   text.trim().toUpperCase().replaceAll('Ø', '0');
+
+export const formatTypedCallsign = text =>
+  formatCallsign(normalizeTypedText(text)).replace(/ ?\/ ?/g, '/');
 
 export const documentIdSchema = z.string().regex(/^[\w-]{1,128}$/);
 export const networkSchema = z.enum(NETWORK_IDS, 'Choose a network.');
@@ -75,12 +86,12 @@ export const dmrIdSchema = createIntegerSchema(
 
 export const nodeNumberSchema = z
   .string()
-  .trim()
+  .overwrite(removeSpaces)
   .regex(/^\d{1,10}$/, 'Enter the node number in digits.');
 
 export const hostSchema = z
   .string('Enter a host name or IP address.')
-  .trim()
+  .overwrite(normalizeTypedText)
   .toLowerCase()
   .regex(
     HOST_PATTERN,
@@ -89,13 +100,13 @@ export const hostSchema = z
 
 export const gridSchema = z
   .string()
-  .trim()
+  .overwrite(removeSpaces)
   .regex(GRID_PATTERN, 'Enter a grid square such as FN31 or FN31pr.')
   .transform(formatGrid);
 
 export const stationCallsignSchema = z
   .string('Enter a callsign.')
-  .overwrite(formatCallsign)
+  .overwrite(formatTypedCallsign)
   .regex(
     STATION_CALLSIGN_PATTERN,
     'Enter a callsign such as W1AW or F/HB9XYZ.',

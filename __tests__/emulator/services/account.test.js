@@ -15,6 +15,8 @@ import {
 const LICENCE = {callsign: 'N0CALL', licensed: true};
 const TARGET = {network: 'M17', targetId: 'M17-ABC C', name: 'Club'};
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('sign-in', () => {
   test('a new account needs a profile', async () => {
     const {account, login} = await startNewUser();
@@ -81,6 +83,16 @@ describe('sign-in', () => {
       status: 'READY',
       profile: LICENCE,
     });
+  });
+
+  test('the diagnostic log does not pass to the device’s next user', async () => {
+    const {account, diagnosticLog, login} = await startNewUser();
+    diagnosticLog.record('radio', `Connected to ${TARGET.targetId}`);
+    await account.signOut();
+
+    await account.createAccount({...login, email: `next-${login.email}`});
+
+    expect(diagnosticLog.getText()).not.toContain(TARGET.targetId);
   });
 
   test('pending edits wait for their own user’s next sign-in', async () => {
@@ -180,6 +192,15 @@ describe('deletion', () => {
     expect(platform.secureStorage.secrets.size).toBe(0);
     expect(platform.files.contents.size).toBe(0);
     expect(platform.notifications.getScheduled()).toEqual([]);
+  });
+
+  test('waits as long as the function may run', async () => {
+    const {account} = await startNewUser();
+    const startTimer = jest.spyOn(global, 'setTimeout');
+
+    await account.deleteAccount({password: PASSWORD});
+
+    expect(startTimer).toHaveBeenCalledWith(expect.any(Function), 540_000);
   });
 
   test('a wrong password deletes nothing', async () => {

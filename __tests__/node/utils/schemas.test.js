@@ -3,6 +3,7 @@ import {
   contactFormSchema,
   licenceSchema,
   MODES,
+  netSchema,
   NETWORK_IDS,
   savedServerSchema,
   stationSchema,
@@ -19,6 +20,9 @@ test.each([
   ['2E0XYZ/p', '2E0XYZ/P'],
   ['VK2FXYZ', 'VK2FXYZ'],
   ['NØCALL', 'N0CALL'],
+  ['g0xyz / p', 'G0XYZ/P'],
+  ['ＪＡ１ＸＹＺ', 'JA1XYZ'],
+  ['\u200bW1AW\u00a0', 'W1AW'],
 ])('own callsign "%s" is %s', (callsign, expected) => {
   expect(licenceSchema.parse({callsign, licensed: true}).callsign).toBe(
     expected,
@@ -63,6 +67,8 @@ test.each([
   ['2027-01-08', '09:30'],
   ['20270108', '0930'],
   ['2027/01/08', '9.30'],
+  ['2027-1-8', '0930Z'],
+  ['2027.01.08', '9:30 am UTC'],
 ])('the contact form reads %s %s as UTC', (date, time) => {
   expect(
     contactFormSchema.parse({callsign: 'G0XYZ', mode: 'FM', date, time})
@@ -83,3 +89,35 @@ test.each(['2027-02-30', '01/02/2027'])(
     ).toMatchObject([{path: ['date']}]);
   },
 );
+
+test.each(['08/01/2027', '0027-01-08', '2027-02-30', '2027118'])(
+  'the date %s is refused',
+  date => {
+    expect(
+      contactFormSchema.safeParse({
+        callsign: 'G0XYZ',
+        mode: 'FM',
+        date,
+        time: '0930',
+      }).error.issues,
+    ).toMatchObject([{path: ['date']}]);
+  },
+);
+
+test.each([
+  ['8 pm', '20:00'],
+  ['7:30PM', '19:30'],
+  ['12:15 a.m.', '00:15'],
+  ['12 pm', '12:00'],
+])('a net at "%s" starts at %s', (text, expected) => {
+  expect(netSchema.shape.localTime.parse(text)).toBe(expected);
+});
+
+test('a grid square and a DMR ID may hold spaces', () => {
+  expect(
+    stationSchema.parse({gridSquare: 'fn 31 PR', dmrId: '310 0000'}),
+  ).toEqual({
+    gridSquare: 'FN31pr',
+    dmrId: 3100000,
+  });
+});

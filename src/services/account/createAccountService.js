@@ -10,9 +10,11 @@ import {
   updatePassword,
 } from 'firebase/auth';
 import {CodedError} from '../../utils/CodedError';
+import {SECOND_MS} from '../../utils/durations';
 import {registerSecret} from '../../utils/redactSecrets';
 import {
   createAccountSchema,
+  DELETION_TIMEOUT_SEC,
   passwordChangeSchema,
   passwordConfirmationSchema,
   passwordResetSchema,
@@ -43,9 +45,21 @@ export function createAccountService({platform, diagnosticLog}) {
   const sessionEndListeners = new Set();
   let isAuthenticating = false;
   let stopAuthListener = null;
+  let lastUserId = null;
 
   const logFailure = error =>
     diagnosticLog.record('account', 'Operation failed', error);
+
+  const deleteServerData = () =>
+    callFunction('deleteAccount', {}, DELETION_TIMEOUT_SEC * SECOND_MS);
+
+  // A bug report must not show or send what the device's previous user did.
+  session.state.subscribe(({user}) => {
+    if (user && lastUserId && user.id !== lastUserId) {
+      diagnosticLog.clear();
+    }
+    lastUserId = user?.id ?? lastUserId;
+  });
 
   function getKeyring(userId) {
     if (!keyringsByUserId.has(userId)) {
@@ -86,7 +100,7 @@ export function createAccountService({platform, diagnosticLog}) {
     const userId = firebaseUser.uid;
     if (await session.isAccountDeleted(userId)) {
       // An earlier deletion was interrupted after the server data was removed.
-      await callFunction('deleteAccount');
+      await deleteServerData();
       await finishDeletion(password);
       throw new CodedError(
         ErrorCode.ACCOUNT_DELETED,
@@ -226,7 +240,7 @@ export function createAccountService({platform, diagnosticLog}) {
       // Otherwise this would look like a deletion made elsewhere.
       session.stopListening();
       try {
-        await callFunction('deleteAccount');
+        await deleteServerData();
       } catch (error) {
         session.begin(user);
         throw error;

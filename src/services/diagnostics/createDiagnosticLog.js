@@ -27,6 +27,11 @@ export function createDiagnosticLog() {
       nextIndex = (nextIndex + 1) % MAX_LINE_COUNT;
     },
 
+    clear() {
+      lines.length = 0;
+      nextIndex = 0;
+    },
+
     /** Oldest line first. Redacts again, for secrets registered after a line was recorded. */
     getText: () =>
       redactSecrets([
