@@ -2,21 +2,21 @@ import {TextNode} from 'node-html-parser';
 
 const MAX_TEXT_LENGTH = 120;
 
+/** Never leaves the first half of a surrogate pair, which is not valid in Firestore text. */
+const truncateText = text =>
+  text.slice(0, MAX_TEXT_LENGTH).replace(/[\ud800-\udbff]$/, '');
+
 /** Makes a provider's value one short line: entities decoded, whitespace collapsed. */
 export function cleanText(value) {
   const {text} = new TextNode(String(value ?? ''));
-  return text
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim()
-    .slice(0, MAX_TEXT_LENGTH);
+  return truncateText(text.replace(/[\s\p{Cc}]+/gu, ' ').trim());
 }
 
 /** Joins the distinct, non-empty `values`. */
 export function joinText(values, separator = ' · ') {
-  return [...new Set(values.map(cleanText))]
-    .filter(Boolean)
-    .join(separator)
-    .slice(0, MAX_TEXT_LENGTH);
+  return truncateText(
+    [...new Set(values.map(cleanText))].filter(Boolean).join(separator),
+  );
 }
 
 /** Splits each line of a host file that is not blank or a comment into trimmed fields. */

@@ -2,7 +2,9 @@ import {Timestamp} from 'firebase-admin/firestore';
 import {HEARD_STATION_LIFETIME_MS} from '../schemas/index.js';
 import {firestore} from './admin.js';
 
-const MAX_LISTED_COUNT = 300;
+// Most stations send no position, so those that do are listed by their own query.
+const MAX_POSITIONED_COUNT = 200;
+const MAX_HEARD_COUNT = 50;
 
 const getStations = () => firestore.collection('m17Stations');
 
@@ -33,19 +35,27 @@ export function saveHeardStations(stations) {
 /** Most recently heard first. */
 export async function listHeardStations() {
   const oldestTime = Date.now() - HEARD_STATION_LIFETIME_MS;
-  const {docs} = await getStations()
-    .where('heardAt', '>', oldestTime)
-    .orderBy('heardAt', 'desc')
-    .limit(MAX_LISTED_COUNT)
-    .get();
-  return docs.map(snapshot => {
-    const {callsign, targetId, heardAt, position, positionedAt} =
-      snapshot.data();
-    return {
+  const queryLatest = (timeField, maxCount) =>
+    getStations()
+      .where(timeField, '>', oldestTime)
+      .orderBy(timeField, 'desc')
+      .limit(maxCount)
+      .get();
+  const queries = await Promise.all([
+    queryLatest('heardAt', MAX_HEARD_COUNT),
+    queryLatest('positionedAt', MAX_POSITIONED_COUNT),
+  ]);
+  const stationsById = new Map(
+    queries
+      .flatMap(({docs}) => docs)
+      .map(snapshot => [snapshot.id, snapshot.data()]),
+  );
+  return [...stationsById.values()]
+    .sort((first, second) => second.heardAt - first.heardAt)
+    .map(({callsign, targetId, heardAt, position, positionedAt}) => ({
       callsign,
       targetId,
       heardAt,
       position: positionedAt > oldestTime ? position : null,
-    };
-  });
+    }));
 }

@@ -142,11 +142,29 @@ describe('M17 feed', () => {
     });
   });
 
+  test('stations without a position do not displace one that has a position', async () => {
+    const {callFunction} = await startNewUser();
+    const stations = Array.from({length: 50}, (_, index) => ({
+      ...STATION,
+      callsign: `ZZ${index}BBB`,
+      position: null,
+      ageMs: 1000,
+    }));
+
+    await callFunction('reportM17Stations', {stations: [STATION]});
+    await callFunction('reportM17Stations', {stations});
+
+    expect(await findListedStation(callFunction)).toMatchObject({
+      position: STATION.position,
+    });
+  });
+
   test('a station expires after a day', async () => {
     const {callFunction} = await startNewUser();
     await callFunction('reportM17Stations', {stations: [STATION]});
 
-    await reference.update({heardAt: Date.now() - DAY_MS});
+    const heardAt = Date.now() - DAY_MS;
+    await reference.update({heardAt, positionedAt: heardAt});
 
     expect(await findListedStation(callFunction)).toBeUndefined();
   });

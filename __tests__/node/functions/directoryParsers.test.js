@@ -243,3 +243,11 @@ describe('reflectors', () => {
     ]);
   });
 });
+
+test('a long name is not cut inside an emoji', () => {
+  const name = 'x'.repeat(119);
+
+  expect(
+    parseBrandMeisterTalkgroups(JSON.stringify({91: `${name}📻`})),
+  ).toMatchObject([{name}]);
+});

@@ -1,5 +1,8 @@
-import {parseCallook, parseHamDb} from '../../../functions/providers/lookup';
-import {parseInsertResponse} from '../../../functions/providers/qrzLogbook';
+import {
+  parseCallook,
+  parseHamDb,
+} from '../../../functions/providers/lookupParsers';
+import {parseInsertResponse} from '../../../functions/providers/parseInsertResponse';
 
 const API_KEY = 'AB12-CD34-EF56-0789';
 

@@ -1,3 +1,4 @@
+import {DAY_MS} from '../../../src/utils/durations';
 import {openTestServices} from '../../helpers/openTestServices';
 
 const STATION = {
@@ -67,4 +68,14 @@ test('a station has the feed’s position and this device’s later heard time',
   expect(positions.state.getValue().stations).toMatchObject([
     {callsign: 'G0XYZ', latitude: 1, heardAt: Date.now()},
   ]);
+});
+
+test('a position expires although its station is heard again without one', async () => {
+  const {positions} = await openPositions();
+  positions.addHeardStation(STATION);
+  jest.setSystemTime(Date.now() + DAY_MS);
+
+  positions.addHeardStation({callsign: 'G0XYZ', targetId: 'M17-ABC C'});
+
+  expect(positions.state.getValue().stations).toEqual([]);
 });

@@ -46,7 +46,9 @@ export function createPositionsService({
     stations: [],
   });
   const heardByCallsign = new Map();
-  const unreportedCallsigns = new Set();
+  // Kept apart, so that a position ages from the time at which it was heard.
+  const positionedByCallsign = new Map();
+  const unreportedByCallsign = new Map();
   const pollTimers = new Set();
   let feedStations = [];
   let reportTimer = null;
@@ -55,17 +57,20 @@ export function createPositionsService({
   function publishStations(changes) {
     updateObservable(state, {
       ...changes,
-      stations: mergeStations([...feedStations, ...heardByCallsign.values()]),
+      stations: mergeStations([
+        ...feedStations,
+        ...positionedByCallsign.values(),
+        ...heardByCallsign.values(),
+      ]),
     });
   }
 
   function reportStations() {
-    const stations = [...unreportedCallsigns]
-      .map(callsign => heardByCallsign.get(callsign))
+    const stations = [...unreportedByCallsign.values()]
       .filter(isCurrent)
       .slice(-MAX_REPORTED_STATION_COUNT)
       .map(station => ({...station, ageMs: getAgeMs(station)}));
-    unreportedCallsigns.clear();
+    unreportedByCallsign.clear();
     reportTimer = null;
     if (stations.length > 0 && !isClosed) {
       reportTimer = setTimeout(reportStations, REPORT_INTERVAL_MS);
@@ -108,17 +113,19 @@ export function createPositionsService({
       if (!station || isOwnCallsign(station.callsign)) {
         return;
       }
-      const position =
-        station.position ??
-        heardByCallsign.get(station.callsign)?.position ??
-        null;
-      heardByCallsign.set(station.callsign, {
-        ...station,
-        position,
-        heardAt: Date.now(),
+      const entry = {...station, heardAt: Date.now()};
+      heardByCallsign.set(entry.callsign, entry);
+      if (entry.position) {
+        positionedByCallsign.set(entry.callsign, entry);
+      }
+      unreportedByCallsign.set(entry.callsign, {
+        ...entry,
+        position:
+          entry.position ??
+          unreportedByCallsign.get(entry.callsign)?.position ??
+          null,
       });
-      unreportedCallsigns.add(station.callsign);
-      publishStations(position && {status: LoadStatus.READY});
+      publishStations(entry.position && {status: LoadStatus.READY});
       if (reportTimer === null) {
         reportStations();
       }
