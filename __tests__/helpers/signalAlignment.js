@@ -4,7 +4,7 @@ const {abs, max, min, sqrt} = Math;
 const DEFAULT_MAX_DELAY_SAMPLES = 1600;
 const ENVELOPE_RADIUS = 36;
 const ENVELOPE_STRIDE = 8;
-const COARSE_DELAY_STEP = 16;
+const DELAY_STEPS = [64, 8, 1];
 
 /** Returns the Pearson correlation of every `stride`-th pair, or 0 if either has no variance. */
 export function computeCorrelation(first, second, stride = 1) {
@@ -90,7 +90,8 @@ export function estimateDelay(
     }
   }
 
-  searchRange(0, maxDelaySamples, COARSE_DELAY_STEP);
-  searchRange(bestDelay, COARSE_DELAY_STEP, 1);
+  DELAY_STEPS.forEach((step, index) =>
+    searchRange(bestDelay, DELAY_STEPS[index - 1] ?? maxDelaySamples, step),
+  );
   return bestDelay;
 }

@@ -46,6 +46,7 @@ export async function measureSpeechPath({
   });
   const receiver = await simulation.connectRadio(target, {
     station: {callsign: 'N0TEST', dmrId: 3100002},
+    isMicrophonePermitted: () => false,
   });
   const getRandom = createRandom(seed);
   simulation.network.setRouter(datagram => {

@@ -10,11 +10,21 @@ export function createVectorCodebook(values, dimension) {
   const hasFourthAxis = dimension === MAX_DIMENSION;
 
   function findBestIndex(gram, correlations) {
-    const [gram00, gram01, gram02, gram03] = gram[0];
-    const [, gram11, gram12, gram13] = gram[1];
-    const [, , gram22, gram23] = gram[2];
+    // Babel compiles array destructuring to a slow helper call.
+    const gram00 = gram[0][0];
+    const gram01 = gram[0][1];
+    const gram02 = gram[0][2];
+    const gram03 = gram[0][3];
+    const gram11 = gram[1][1];
+    const gram12 = gram[1][2];
+    const gram13 = gram[1][3];
+    const gram22 = gram[2][2];
+    const gram23 = gram[2][3];
     const gram33 = gram[3][3];
-    const [target0, target1, target2, target3] = correlations;
+    const target0 = correlations[0];
+    const target1 = correlations[1];
+    const target2 = correlations[2];
+    const target3 = correlations[3];
     let bestIndex = 0;
     let minError = Infinity;
     for (let index = 0; index < entryCount; index++) {
