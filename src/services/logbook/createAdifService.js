@@ -1,4 +1,3 @@
-import {Buffer} from 'buffer';
 import moment from 'moment';
 import {forEachBatch} from '../../utils/forEachBatch';
 import {getUserPath, throwStorageError} from '../storage/userStorage';
@@ -63,6 +62,8 @@ export function createAdifService({
 
     async exportFile({onProgress} = {}) {
       const contacts = await logbook.loadContacts();
+      // Native on the phone, where Buffer encodes in JavaScript.
+      const encoder = new TextEncoder();
       const path = getUserPath(userId, 'export.adi');
       await files
         .writeText(path, formatAdifHeader(Date.now()))
@@ -74,7 +75,7 @@ export function createAdifService({
           await files
             .appendBytes(
               path,
-              Buffer.from(batch.map(formatAdifRecord).join('')),
+              encoder.encode(batch.map(formatAdifRecord).join('')),
             )
             .catch(throwStorageError);
           onProgress?.(doneCount / contacts.length);

@@ -1,11 +1,12 @@
 import {Buffer} from 'buffer';
 import {createTagScanner} from './createTagScanner';
 import {findValueEnd} from './findValueEnd';
-import {decodeLatin1, LESS_THAN, MAX_TAG_LENGTH} from './syntax';
+import {decodeLatin1, MAX_TAG_LENGTH} from './syntax';
 
 const CHUNK_LENGTH = 8192;
 const MAX_VALUE_LENGTH = 30_000;
 const SPACE = 0x20;
+const LESS_THAN = 0x3c;
 const NON_ASCII_PATTERN = /[\x80-\xff]/g;
 // The file ends inside a tag, or a wrong length made its last EOR part of a value.
 const DAMAGED_END_PATTERN = /<[^>]*$|<eor>\s*$/i;

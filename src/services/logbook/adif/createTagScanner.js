@@ -1,9 +1,12 @@
-import {decodeLatin1, GREATER_THAN, LESS_THAN, MAX_TAG_LENGTH} from './syntax';
+import {decodeLatin1, MAX_TAG_LENGTH} from './syntax';
 
 const TAG_PATTERN =
   /^\s*([^\s:,{}][^:,{}]*?)\s*(?::\s*(\d{1,7})\s*(?::\s*\w*\s*)?)?$/;
 const MAX_NODE_COUNT = 4096;
 const BITS_PER_BYTE = 8;
+// Not shared with the reader: an imported constant costs a property read for each byte.
+const LESS_THAN = 0x3c;
+const GREATER_THAN = 0x3e;
 
 function parseTag(text) {
   const match = TAG_PATTERN.exec(text);

@@ -1,8 +1,6 @@
 import {Buffer} from 'buffer';
 
 export const MAX_TAG_LENGTH = 128;
-export const LESS_THAN = 0x3c;
-export const GREATER_THAN = 0x3e;
 
 /** One character for each byte, so that text offsets are byte offsets. */
 export function decodeLatin1(bytes, start, end) {
