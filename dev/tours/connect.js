@@ -43,7 +43,8 @@ export async function tourConnect({openSignedInDevice, addRemoteStation}) {
   await app.pressButton(/^Audio route/);
   await app.showScene('audio-route');
   await app.pressButton('Close');
-  await app.pressButton('Disconnect');
+  await app.pressButton(/^Switch from/);
+  await app.showScene('switch');
   await app.pressButton(/Valley Hub/);
   await app.pressButton('Keypad');
   await app.showScene('keypad');

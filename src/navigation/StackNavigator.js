@@ -37,6 +37,8 @@ const StackNavigator = ({screens, layout}) => {
         screenOptions={{
           headerShown: false,
           cardStyle: styles.card,
+          // Under `display: 'none'` rows measure 0, and a list would render them all.
+          detachPreviousScreen: false,
           ...(isMotionReduced && {animation: 'none'}),
         }}>
         {Object.entries(screens).map(([name, getComponent]) => (

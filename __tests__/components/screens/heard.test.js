@@ -80,3 +80,12 @@ test.each([
     expect(await findByRole('img', expectedName)).toBeOnTheScreen();
   },
 );
+
+test('logging a station again says that it is already logged', async () => {
+  await renderAfterHearing(['G0XYZ']);
+  await pressButton('Log G 0 X Y Z');
+
+  await pressButton('Logged G 0 X Y Z');
+
+  expect(await screen.findByText('Already in your logbook')).toBeOnTheScreen();
+});

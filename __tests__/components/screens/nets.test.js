@@ -101,3 +101,14 @@ test('the tab keeps its search after a visit to another tab', async () => {
 
   expect(screen.getByLabelText('Search nets')).toHaveDisplayValue('tech');
 });
+
+test('planning a net offers a retry when the nets could not load', async () => {
+  await renderApp();
+  await openTab('Nets');
+  await pressButton('Plan or add a net');
+
+  await pressButton('Plan a net');
+  await findByRole('heading', 'Plan a net');
+
+  expect(await findByRole('button', 'Try again')).toBeOnTheScreen();
+});

@@ -196,3 +196,22 @@ describe('the DMR ID suffix', () => {
     ).toBeOnTheScreen();
   });
 });
+
+test('the Push-to-talk row names the learned key', async () => {
+  await renderApp({prepare: app => app.settings.update({pttKeyCode: 230})});
+
+  await pressButton('Settings');
+
+  expect(await findByRole('button', 'Push-to-talk, Key 230')).toBeOnTheScreen();
+});
+
+test('a key is not learned once another screen covers the settings', async () => {
+  const {platform, settings} = await openSetting('Push-to-talk');
+  await pressButton(/^Learn a key/);
+  act(() => platform.notifications.open({netId: 'net-1'}));
+  await findByRole('heading', 'Net');
+
+  await act(async () => platform.hardwareKeys.setKeyPressed(24, true));
+
+  expect(settings.values.getValue().pttKeyCode).toBeNull();
+});

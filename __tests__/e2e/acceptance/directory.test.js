@@ -104,3 +104,16 @@ test('acceptance check 9: a reminder fires 10 minutes before a net that starts i
     expect.stringContaining('Test Net'),
   ]);
 });
+
+test('a long list stays virtualized while another screen covers it', async () => {
+  const app = await rig.openSignedInDevice();
+  await app.openDirectory('ASL');
+  await app.pressButton(/^1999/);
+
+  await app.setOffline(true);
+  await app.page
+    .getByText(/Showing the saved list/)
+    .waitFor({state: 'attached'});
+
+  expect(await app.page.getByLabel(/to favorites$/).count()).toBeLessThan(50);
+});

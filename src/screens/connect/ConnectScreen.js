@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import ScrollContent from '../../components/ScrollContent';
+import {useIsLandscapePhone} from '../../hooks/useIsLandscapePhone';
 import {useIsWideLayout} from '../../hooks/useIsWideLayout';
 import {ConnectionState} from '../../radio/constants';
 import {
@@ -22,6 +23,8 @@ const ConnectScreen = () => {
   const target = useSelector(selectActiveTarget);
   const hasFailed = useSelector(selectHasFailed);
   const isWideLayout = useIsWideLayout();
+  const isLandscapePhone = useIsLandscapePhone();
+  const hasDestinationColumn = isWideLayout || (isLandscapePhone && !target);
   const destinations = (
     <>
       <FavoriteTiles />
@@ -31,7 +34,7 @@ const ConnectScreen = () => {
 
   return (
     <View style={styles.columns}>
-      {isWideLayout && (
+      {hasDestinationColumn && (
         <View style={styles.sideColumn}>
           <ScrollContent contentStyle={styles.firstColumnContent}>
             {destinations}
@@ -44,7 +47,7 @@ const ConnectScreen = () => {
         ) : (
           <ScrollContent>
             {hasFailed ? <ConnectionErrorCard /> : <IdleCard />}
-            {!isWideLayout && destinations}
+            {!hasDestinationColumn && destinations}
           </ScrollContent>
         )}
       </View>

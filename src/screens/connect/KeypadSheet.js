@@ -6,9 +6,10 @@ import SecondaryText from '../../components/SecondaryText';
 import Sheet from '../../components/Sheet';
 import Touchable from '../../components/Touchable';
 import {useServices} from '../../context/ServicesContext';
+import {useIsLandscapePhone} from '../../hooks/useIsLandscapePhone';
 import {useStyles} from '../../hooks/useStyles';
 import {DTMF_DIGITS} from '../../radio/constants';
-import {radii, spacing} from '../../theme/spacing';
+import {radii, sizes, spacing} from '../../theme/spacing';
 
 const VISIBLE_DIGIT_COUNT = 16;
 const SPOKEN_SYMBOLS = {'*': 'Star', '#': 'Hash'};
@@ -16,6 +17,7 @@ const SPOKEN_SYMBOLS = {'*': 'Star', '#': 'Hash'};
 const KeypadSheet = ({onClose}) => {
   const styles = useStyles(createStyles);
   const {radio} = useServices();
+  const isLandscapePhone = useIsLandscapePhone();
   const [sentDigits, setSentDigits] = useState('');
   const [isRefused, setIsRefused] = useState(false);
 
@@ -50,7 +52,7 @@ const KeypadSheet = ({onClose}) => {
             key={digit}
             aria-label={SPOKEN_SYMBOLS[digit] ?? digit}
             onPress={() => handleDigit(digit)}
-            style={styles.key}>
+            style={[styles.key, isLandscapePhone && styles.lowKey]}>
             <AppText variant="monoTitle">{digit}</AppText>
           </Touchable>
         ))}
@@ -72,6 +74,7 @@ const createStyles = colors =>
       borderRadius: radii.card,
       backgroundColor: colors.surfaceRaised,
     },
+    lowKey: {minHeight: sizes.touchTarget},
   });
 
 export default KeypadSheet;

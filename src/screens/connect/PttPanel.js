@@ -8,7 +8,7 @@ const MAX_RING_SIZE = 208;
 const MIN_RING_SIZE = 148;
 const HINT_HEIGHT = 44;
 
-const PttPanel = () => {
+const PttPanel = ({style}) => {
   const ptt = usePtt();
   const [panelHeight, setPanelHeight] = useState(0);
   const ringSize = Math.max(
@@ -19,7 +19,7 @@ const PttPanel = () => {
     setPanelHeight(nativeEvent.layout.height);
 
   return (
-    <View style={styles.panel} onLayout={handleLayout}>
+    <View style={[styles.panel, style]} onLayout={handleLayout}>
       <View style={[StyleSheet.absoluteFill, styles.content]}>
         <PttButton ptt={ptt} ringSize={ringSize} />
         <View style={styles.hint}>

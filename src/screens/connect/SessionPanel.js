@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import ScrollContent from '../../components/ScrollContent';
 import {useIsLandscapePhone} from '../../hooks/useIsLandscapePhone';
@@ -11,6 +11,8 @@ import PttPanel from './PttPanel';
 import TalkerCard from './TalkerCard';
 import TargetCard from './TargetCard';
 
+const PTT_COLUMN_WIDTH = 232;
+
 const selectIsTransmitting = state =>
   selectConnectionState(state) === ConnectionState.TX;
 
@@ -20,31 +22,32 @@ const SessionPanel = ({target}) => {
   const isPttBeside = useIsLandscapePhone();
 
   return (
-    <View style={styles.panel}>
-      {/* A scroll or bounce would take the touch away from PTT. */}
-      <ScrollContent
-        scrollEnabled={!isTransmitting}
-        alwaysBounceVertical={false}
-        contentStyle={isShortWindow && styles.shortContent}
-        style={styles.cards}>
-        <TargetCard target={target} />
-        <TalkerCard />
-        {!isPttBeside && <PttPanel />}
-        <ControlTiles target={target} />
-      </ScrollContent>
-      {isPttBeside && (
-        <View style={styles.pttColumn}>
-          <PttPanel />
-        </View>
-      )}
-    </View>
+    // A scroll or bounce would take the touch away from PTT.
+    <ScrollContent
+      scrollEnabled={!isTransmitting}
+      alwaysBounceVertical={false}
+      contentStyle={[
+        isShortWindow && styles.shortContent,
+        isPttBeside && styles.contentBesidePtt,
+      ]}>
+      <TargetCard target={target} />
+      <TalkerCard />
+      <PttPanel style={isPttBeside && styles.pttColumn} />
+      <ControlTiles target={target} />
+    </ScrollContent>
   );
 };
 
 const styles = StyleSheet.create({
-  panel: {flex: 1, flexDirection: 'row'},
-  cards: {flex: 3},
-  pttColumn: {flex: 2, paddingTop: spacing.sm, paddingRight: spacing.lg},
+  contentBesidePtt: {paddingRight: PTT_COLUMN_WIDTH},
+  // PTT moves by style alone: remounting it on rotation would end a transmission.
+  pttColumn: {
+    position: 'absolute',
+    top: spacing.lg,
+    right: 0,
+    bottom: 0,
+    width: PTT_COLUMN_WIDTH,
+  },
   shortContent: {gap: spacing.sm, paddingVertical: spacing.sm},
 });
 

@@ -52,7 +52,7 @@ const CheckInSheet = ({entries, onClose}) => {
 };
 
 /** Lets net control log many heard stations in one action. */
-const BatchLogging = ({entries}) => {
+const BatchLogging = ({entries, isFooter = false}) => {
   const {logbook} = useServices();
   useObservable(logbook.state);
   // The sheet keeps the stations it opened with, so its rows do not move.
@@ -60,19 +60,19 @@ const BatchLogging = ({entries}) => {
   const unloggedEntries = entries.filter(
     entry => entry.callsign && !logbook.isLogged(entry),
   );
+  const button = (
+    <Button
+      variant="secondary"
+      icon="playlist-plus"
+      label="Log check-ins"
+      onPress={() => setSheetEntries(unloggedEntries)}
+    />
+  );
 
   return (
     <>
-      {unloggedEntries.length > 1 && (
-        <Footer>
-          <Button
-            variant="secondary"
-            icon="playlist-plus"
-            label="Log check-ins"
-            onPress={() => setSheetEntries(unloggedEntries)}
-          />
-        </Footer>
-      )}
+      {unloggedEntries.length > 1 &&
+        (isFooter ? <Footer>{button}</Footer> : button)}
       {sheetEntries && (
         <CheckInSheet
           entries={sheetEntries}

@@ -9,6 +9,7 @@ import HeardList from '../../components/connection/HeardList';
 import ListLayout from '../../components/list/ListLayout';
 import Row from '../../components/Row';
 import SecondaryText from '../../components/SecondaryText';
+import {useIsLandscapePhone} from '../../hooks/useIsLandscapePhone';
 import {Route} from '../../navigation/constants';
 import {getNetwork} from '../../radio/networks';
 import {selectActiveTarget} from '../../store/connectionSlice';
@@ -59,37 +60,43 @@ const NobodyHeard = ({navigation}) => {
 const HeardScreen = ({navigation}) => {
   const target = useSelector(selectHeardTarget);
   const entries = useSelector(selectHeardEntries);
+  const isLandscapePhone = useIsLandscapePhone();
 
   return (
     <ListLayout
       controls={
-        <Row style={styles.heading}>
-          <Column style={styles.title}>
-            <AppText variant="bodyStrong" numberOfLines={1}>
-              {target?.name ?? 'Not connected'}
-            </AppText>
-            <SecondaryText>
-              {formatCount(entries.length, 'station')}
-            </SecondaryText>
-          </Column>
-          <Chip
-            icon="map-outline"
-            label="Map"
-            onPress={() => navigation.navigate(Route.MAP)}
-          />
-          <Chip
-            icon="play-circle-outline"
-            label="Recordings"
-            onPress={() => navigation.navigate(Route.RECORDINGS)}
-          />
-        </Row>
+        <>
+          <Row style={styles.heading}>
+            <Column style={styles.title}>
+              <AppText variant="bodyStrong" numberOfLines={1}>
+                {target?.name ?? 'Not connected'}
+              </AppText>
+              <SecondaryText>
+                {formatCount(entries.length, 'station')}
+              </SecondaryText>
+            </Column>
+            <Row>
+              <Chip
+                icon="map-outline"
+                label="Map"
+                onPress={() => navigation.navigate(Route.MAP)}
+              />
+              <Chip
+                icon="play-circle-outline"
+                label="Recordings"
+                onPress={() => navigation.navigate(Route.RECORDINGS)}
+              />
+            </Row>
+          </Row>
+          {isLandscapePhone && <BatchLogging entries={entries} />}
+        </>
       }>
       {entries.length === 0 ? (
         <NobodyHeard navigation={navigation} />
       ) : (
         <HeardList entries={entries} />
       )}
-      <BatchLogging entries={entries} />
+      {!isLandscapePhone && <BatchLogging isFooter entries={entries} />}
     </ListLayout>
   );
 };

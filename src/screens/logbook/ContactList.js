@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import moment from 'moment';
+import {useCallback} from 'react';
 import CardList from '../../components/list/CardList';
 import SectionHeader from '../../components/SectionHeader';
 import {Route} from '../../navigation/constants';
@@ -39,24 +40,27 @@ const ContactList = ({
 }) => {
   const navigation = useNavigation();
 
-  const toggleSelection = contactId => {
-    const nextIds = new Set(selectedIds);
-    if (!nextIds.delete(contactId)) {
-      nextIds.add(contactId);
-    }
-    onSelectionChange(nextIds);
-  };
+  const toggleSelection = useCallback(
+    contactId => {
+      const nextIds = new Set(selectedIds);
+      if (!nextIds.delete(contactId)) {
+        nextIds.add(contactId);
+      }
+      onSelectionChange(nextIds);
+    },
+    [selectedIds, onSelectionChange],
+  );
+  const openContact = useCallback(
+    contactId => navigation.navigate(Route.CONTACT_FORM, {contactId}),
+    [navigation],
+  );
 
   const renderRow = contact => (
     <ContactRow
       contact={contact}
       isSelected={selectedIds?.has(contact.id)}
-      onPress={() =>
-        selectedIds
-          ? toggleSelection(contact.id)
-          : navigation.navigate(Route.CONTACT_FORM, {contactId: contact.id})
-      }
-      onLongPress={() => toggleSelection(contact.id)}
+      onPress={selectedIds ? toggleSelection : openContact}
+      onLongPress={toggleSelection}
     />
   );
 

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
@@ -54,7 +55,7 @@ const Status = ({label, icon, tone}) => (
 );
 
 /** `isSelected` is undefined outside selection mode. */
-const ContactRow = ({contact, isSelected, ...rowProps}) => {
+const ContactRow = ({contact, isSelected, onPress, onLongPress}) => {
   const {colors} = useTheme();
   const {callsign, network, mode, qsoStart} = contact;
   const isSelectable = isSelected !== undefined;
@@ -78,7 +79,8 @@ const ContactRow = ({contact, isSelected, ...rowProps}) => {
         syncStatus.label,
         uploadStatus?.label,
       )}
-      {...rowProps}>
+      onPress={() => onPress(contact.id)}
+      onLongPress={() => onLongPress(contact.id)}>
       {isSelectable && <CheckboxIcon isChecked={isSelected} />}
       <Column isFlexible style={styles.lines}>
         <Row>
@@ -115,4 +117,4 @@ const styles = StyleSheet.create({
   time: {marginLeft: 'auto'},
 });
 
-export default ContactRow;
+export default memo(ContactRow);

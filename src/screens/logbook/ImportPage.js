@@ -6,6 +6,7 @@ import SectionHeader from '../../components/SectionHeader';
 import {useServices} from '../../context/ServicesContext';
 import {getErrorMessage} from '../../messages/errorMessages';
 import {formatCount, formatInteger} from '../../utils/formatText';
+import {IMPORT_MUTATION_KEY} from './constants';
 import TaskProgress from './TaskProgress';
 import {useCancellableTask} from './useCancellableTask';
 
@@ -56,7 +57,7 @@ const ImportSummary = ({
 
 const ImportPage = ({onClose}) => {
   const {adif} = useServices();
-  const task = useCancellableTask(adif.importFile);
+  const task = useCancellableTask(adif.importFile, IMPORT_MUTATION_KEY);
 
   if (task.isPending && task.progress !== null) {
     return (

@@ -1,3 +1,4 @@
+import {useIsMutating} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../components/Button';
@@ -15,6 +16,7 @@ import {useObservable} from '../../hooks/useObservable';
 import {useStyles} from '../../hooks/useStyles';
 import {Route} from '../../navigation/constants';
 import {radii, readableColumn, spacing} from '../../theme/spacing';
+import {IMPORT_MUTATION_KEY, SheetPage} from './constants';
 import ContactList from './ContactList';
 import LogbookSheet from './LogbookSheet';
 import LogbookTotals from './LogbookTotals';
@@ -29,9 +31,13 @@ const LogbookScreen = ({navigation}) => {
   // Null outside selection mode.
   const [selectedIds, setSelectedIds] = useState(null);
   const [sheetPage, setSheetPage] = useState(null);
+  // Redrawing the list for each imported batch would take the thread from audio.
+  const isImporting = useIsMutating({mutationKey: IMPORT_MUTATION_KEY}) > 0;
+  const isListReady = totals.isLoaded && !isImporting;
   const items = useMemo(
-    () => (totals.isLoaded ? logbook.search(query).items : []),
-    [logbook, totals, query],
+    () =>
+      isListReady && totals.contactCount > 0 ? logbook.search(query).items : [],
+    [logbook, isListReady, totals, query],
   );
 
   const hasContacts = totals.contactCount > 0;
@@ -42,7 +48,7 @@ const LogbookScreen = ({navigation}) => {
   };
 
   const handleUpload = () => {
-    setSheetPage({name: 'upload', contactIds: [...selectedIds]});
+    setSheetPage({name: SheetPage.UPLOAD, contactIds: [...selectedIds]});
     setSelectedIds(null);
   };
 
@@ -56,7 +62,7 @@ const LogbookScreen = ({navigation}) => {
         />
       );
     }
-    if (!totals.isLoaded) {
+    if (!isListReady) {
       return <LoadingList label="Loading your logbook" />;
     }
     if (!hasContacts) {
@@ -69,7 +75,7 @@ const LogbookScreen = ({navigation}) => {
           <Button
             variant="secondary"
             label="Import ADIF file"
-            onPress={() => setSheetPage({name: 'import'})}
+            onPress={() => setSheetPage({name: SheetPage.IMPORT})}
           />
         </EmptyState>
       );
@@ -118,7 +124,7 @@ const LogbookScreen = ({navigation}) => {
                 variant="outlined"
                 icon="dots-horizontal"
                 label="Logbook actions"
-                onPress={() => setSheetPage({name: 'menu'})}
+                onPress={() => setSheetPage({name: SheetPage.MENU})}
               />
             </SearchField>
           )}

@@ -4,13 +4,14 @@ import Sheet from '../../components/Sheet';
 import {useServices} from '../../context/ServicesContext';
 import {useAdifExport} from '../../hooks/useAdifExport';
 import {formatCount} from '../../utils/formatText';
+import {SheetPage} from './constants';
 import ImportPage from './ImportPage';
 import UploadPage from './UploadPage';
 
 const TITLES_BY_PAGE = {
-  menu: 'Logbook',
-  import: 'Import ADIF',
-  upload: 'Upload to QRZ',
+  [SheetPage.MENU]: 'Logbook',
+  [SheetPage.IMPORT]: 'Import ADIF',
+  [SheetPage.UPLOAD]: 'Upload to QRZ',
 };
 
 const MenuPage = ({onPageChange, onStartSelection, onClose}) => {
@@ -35,12 +36,12 @@ const MenuPage = ({onPageChange, onStartSelection, onClose}) => {
         label="Upload new contacts to QRZ"
         description={`${formatCount(contactIds.length, 'contact')} not uploaded`}
         disabled={contactIds.length === 0}
-        onPress={() => onPageChange({name: 'upload', contactIds})}
+        onPress={() => onPageChange({name: SheetPage.UPLOAD, contactIds})}
       />
       <LinkRow
         icon="file-import-outline"
         label="Import ADIF file"
-        onPress={() => onPageChange({name: 'import'})}
+        onPress={() => onPageChange({name: SheetPage.IMPORT})}
       />
       <LinkRow
         icon="export-variant"
@@ -57,15 +58,15 @@ const LogbookSheet = ({page, onPageChange, onStartSelection}) => {
   const handleClose = () => onPageChange(null);
   return (
     <Sheet title={TITLES_BY_PAGE[page.name]} onClose={handleClose}>
-      {page.name === 'menu' && (
+      {page.name === SheetPage.MENU && (
         <MenuPage
           onPageChange={onPageChange}
           onStartSelection={onStartSelection}
           onClose={handleClose}
         />
       )}
-      {page.name === 'import' && <ImportPage onClose={handleClose} />}
-      {page.name === 'upload' && (
+      {page.name === SheetPage.IMPORT && <ImportPage onClose={handleClose} />}
+      {page.name === SheetPage.UPLOAD && (
         <UploadPage contactIds={page.contactIds} onClose={handleClose} />
       )}
     </Sheet>

@@ -1,14 +1,15 @@
 import {useEffect} from 'react';
+import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import CardList from '../../components/list/CardList';
-import ListLayout from '../../components/list/ListLayout';
 import Screen from '../../components/Screen';
 import SecondaryText from '../../components/SecondaryText';
 import {useServices} from '../../context/ServicesContext';
 import {useObservable} from '../../hooks/useObservable';
 import {useOpenTab} from '../../hooks/useOpenTab';
 import {Route} from '../../navigation/constants';
+import {spacing} from '../../theme/spacing';
 import {formatCount} from '../../utils/formatText';
 import RecordingRow from './RecordingRow';
 
@@ -33,15 +34,23 @@ const RecordingsScreen = () => {
           />
         </EmptyState>
       ) : (
-        <ListLayout
-          controls={
-            <SecondaryText>{`${formatCount(list.length, 'recording')}, kept on this device only`}</SecondaryText>
-          }>
-          <CardList items={list} renderRow={renderRow} />
-        </ListLayout>
+        <CardList
+          items={list}
+          renderRow={renderRow}
+          ListHeaderComponent={
+            <SecondaryText
+              style={
+                styles.summary
+              }>{`${formatCount(list.length, 'recording')}, kept on this device only`}</SecondaryText>
+          }
+        />
       )}
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  summary: {paddingVertical: spacing.md},
+});
 
 export default RecordingsScreen;

@@ -7,8 +7,9 @@ import SwitchRow from '../../components/list/SwitchRow';
 import SecondaryText from '../../components/SecondaryText';
 import SectionHeader from '../../components/SectionHeader';
 import Sheet from '../../components/Sheet';
+import {useServices} from '../../context/ServicesContext';
 import {useDisclosure} from '../../hooks/useDisclosure';
-import {useSettings} from '../../hooks/useSettings';
+import {useDeviceSettings, useSettings} from '../../hooks/useSettings';
 import {CODEC_LABELS} from '../../messages/audioMessages';
 import {Route} from '../../navigation/constants';
 import {TIMEOUT_WARNING_SEC} from '../../radio/constants';
@@ -45,9 +46,24 @@ const TimeoutSheet = ({value, onChange, onClose}) => (
   </Sheet>
 );
 
+/** Names the PTT that the user has set up, if any. */
+function usePttSummary() {
+  const {hardwareKey} = useServices().pttSources;
+  const [{btPttEnabled}] = useSettings();
+  const [{bluetoothButton, isPttToggle}] = useDeviceSettings();
+  // The key's name follows from the two settings above.
+  const keyName = hardwareKey?.state.getValue().keyName;
+
+  if (btPttEnabled && bluetoothButton) {
+    return bluetoothButton.name;
+  }
+  return keyName ?? (isPttToggle ? 'Tap to talk' : null);
+}
+
 const TalkingSection = () => {
   const navigation = useNavigation();
   const [{txTimeoutSec, codec, aslDuplex}, updateSettings] = useSettings();
+  const pttSummary = usePttSummary();
   const timeoutSheet = useDisclosure();
 
   return (
@@ -57,6 +73,7 @@ const TalkingSection = () => {
         <LinkRow
           icon="gesture-tap-button"
           label="Push-to-talk"
+          value={pttSummary}
           onPress={() => navigation.navigate(Route.PTT_SETTINGS)}
         />
         <LinkRow

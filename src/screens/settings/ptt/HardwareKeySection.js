@@ -1,4 +1,5 @@
-import {useEffect} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
 import LinkRow from '../../../components/list/LinkRow';
 import ListGroup from '../../../components/list/ListGroup';
 import SectionHeader from '../../../components/SectionHeader';
@@ -8,7 +9,7 @@ import {useObservable} from '../../../hooks/useObservable';
 const HardwareKeySection = ({hardwareKey}) => {
   const {keyName, isLearning} = useObservable(hardwareKey.state);
   const showError = useErrorToast();
-  useEffect(() => hardwareKey.stopLearning, [hardwareKey]);
+  useFocusEffect(useCallback(() => hardwareKey.stopLearning, [hardwareKey]));
 
   // Learning stays on this screen: on Android a sheet's window would take the key.
   return (
