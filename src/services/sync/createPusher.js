@@ -21,8 +21,7 @@ export function createPusher({
 }) {
   // In order of editing, so that a batch touches few storage pages. An id can
   // appear twice, or after its record was replaced by the server's.
-  let queuedIds = [];
-  let queueIndex = 0;
+  const queuedIds = [];
   let pendingCount = 0;
   const rejectedIds = new Set();
 
@@ -112,23 +111,26 @@ export function createPusher({
       rejectedIds.clear();
     },
 
-    /** Resolves to true if there were records to send, and all were sent. */
+    /**
+     * Sends the newest edits first, so that one contact does not wait behind an
+     * import. Resolves to true if there were records to send, and all were sent.
+     */
     async pushChanges() {
-      const hadRecords = queuedIds.length > 0;
-      while (queueIndex < queuedIds.length) {
-        if (queueIndex >= BATCH_SIZE) {
+      let sentCount = 0;
+      while (queuedIds.length > 0) {
+        if (sentCount >= BATCH_SIZE) {
           await scheduler.yieldThread();
         }
         if (!isConnected()) {
           return false;
         }
-        const ids = queuedIds.slice(queueIndex, queueIndex + BATCH_SIZE);
+        const startIndex = Math.max(0, queuedIds.length - BATCH_SIZE);
+        const ids = queuedIds.slice(startIndex);
         await pushBatch([...new Set(ids)]);
-        queueIndex += ids.length;
+        queuedIds.splice(startIndex, ids.length);
+        sentCount += ids.length;
       }
-      queuedIds = [];
-      queueIndex = 0;
-      return hadRecords;
+      return sentCount > 0;
     },
   };
 }

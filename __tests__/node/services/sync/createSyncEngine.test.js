@@ -282,3 +282,19 @@ test('a server time with microseconds gives an integer updatedAt', async () => {
 
   expect(notes.get('a').updatedAt).toBe(Date.now());
 });
+
+test('an edit made during a large push is in the next batch', async () => {
+  const server = createMemoryServer();
+  const {notes} = await startDevice(server);
+  const writeRecords = jest
+    .spyOn(server.remote, 'writeRecords')
+    .mockImplementationOnce(() => notes.put({id: 'edit'}));
+
+  await notes.putMany(
+    Array.from({length: 500}, (_, index) => ({id: `bulk-${index}`})),
+  );
+  await runPendingWork();
+
+  const [, secondBatch] = writeRecords.mock.calls[1];
+  expect(secondBatch.map(({id}) => id)).toContain('edit');
+});
