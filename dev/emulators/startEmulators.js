@@ -18,6 +18,8 @@ const CLI_ENVIRONMENT = {
   METADATA_SERVER_DETECTION: 'none',
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
   NO_UPDATE_NOTIFIER: '1',
+  // The optimizing compiler costs the Firestore emulator more CPU time than it saves.
+  JDK_JAVA_OPTIONS: '-XX:TieredStopAtLevel=1',
   // Skips a version look-up that blocks for 10 s without a network.
   npm_config_offline: 'true',
 };

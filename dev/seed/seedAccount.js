@@ -1,3 +1,4 @@
+import {createFirestoreRemote} from '../../src/services/sync/createFirestoreRemote';
 import {LOOPBACK_HOST} from '../emulators/constants';
 import {openAdminClients} from '../emulators/openAdminClients';
 import {waitUntilSynced} from '../waitForValue';
@@ -7,6 +8,20 @@ async function grantMaintainerRole(userId, emulators) {
   const admin = openAdminClients(emulators);
   await admin.auth.setCustomUserClaims(userId, {maintainer: true});
   await admin.close();
+}
+
+/**
+ * The emulator can corrupt a listen stream, after which the SDK waits 60 s.
+ * A new account's collections are empty, so seeding needs no listener.
+ */
+function createRemoteWithoutListeners(firebase, userId) {
+  return {
+    ...createFirestoreRemote({firebase, userId}),
+    watchLatestCursor(name, onCursor) {
+      const timer = setTimeout(() => onCursor(null), 0);
+      return () => clearTimeout(timer);
+    },
+  };
 }
 
 /**
@@ -25,6 +40,7 @@ export async function seedAccount({
   const client = await startNodeClient({ports, host});
   try {
     await client.account.createAccount({email, password});
+    client.account.stop();
     const userId = client.account.state.getValue().user.id;
     if (profile) {
       await client.account.saveProfile(profile);
@@ -33,7 +49,9 @@ export async function seedAccount({
       await grantMaintainerRole(userId, {ports, host});
     }
     if (populate) {
-      const services = await client.openUserServices();
+      const services = await client.openUserServices({
+        remote: createRemoteWithoutListeners(client.platform.firebase, userId),
+      });
       await populate(services, {ports, host, profile});
       await waitUntilSynced(services.sync);
     }
