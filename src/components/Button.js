@@ -7,8 +7,8 @@ import Touchable from './Touchable';
 
 const VARIANTS = {
   primary: {fill: 'accentFill', tone: 'onAccentFill'},
-  secondary: {fill: 'surfaceRaised', tone: 'text'},
-  caution: {fill: 'surfaceRaised', tone: 'error'},
+  secondary: {fill: 'surfaceRaised', outline: 'border', tone: 'text'},
+  caution: {fill: 'surfaceRaised', outline: 'border', tone: 'error'},
   destructive: {fill: 'errorFill', tone: 'onAccentFill'},
 };
 
@@ -22,14 +22,18 @@ const Button = ({
   ...touchableProps
 }) => {
   const {colors} = useTheme();
-  const {fill, tone} = VARIANTS[variant];
+  const {fill, outline = fill, tone} = VARIANTS[variant];
 
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       onPress={isBusy ? undefined : onPress}
-      style={[styles.button, {backgroundColor: colors[fill]}, style]}
+      style={[
+        styles.button,
+        {backgroundColor: colors[fill], borderColor: colors[outline]},
+        style,
+      ]}
       {...touchableProps}>
       {isBusy && <ActivityIndicator aria-hidden color={colors[tone]} />}
       {!isBusy && icon && <Icon name={icon} size={20} tone={tone} />}
@@ -47,9 +51,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
+    borderWidth: 1,
   },
   label: {flexShrink: 1},
 });

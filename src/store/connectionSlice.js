@@ -12,6 +12,7 @@ export const connectionSlice = createSlice({
   selectors: {
     selectConnection: connection => connection,
     selectConnectionState: connection => connection.state,
+    selectIsTransmitting: connection => connection.state === ConnectionState.TX,
     /** The target from the first connection attempt until idle or failed. */
     selectActiveTarget: connection =>
       INACTIVE_STATES.includes(connection.state) ? null : connection.target,
@@ -19,5 +20,9 @@ export const connectionSlice = createSlice({
 });
 
 export const {setConnectionStatus} = connectionSlice.actions;
-export const {selectConnection, selectConnectionState, selectActiveTarget} =
-  connectionSlice.selectors;
+export const {
+  selectConnection,
+  selectConnectionState,
+  selectIsTransmitting,
+  selectActiveTarget,
+} = connectionSlice.selectors;

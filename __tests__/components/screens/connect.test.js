@@ -194,3 +194,16 @@ test('a talkgroup without a server leads to the choice of one', async () => {
 
   expect(await findByRole('group', 'N 0 C A L L, Connected')).toBeOnTheScreen();
 });
+
+test('a recording cannot be played into a transmission', async () => {
+  const app = await renderConnectedApp();
+  await pressButton('Record');
+  await app.startReception({durationSec: 1});
+  await app.waitForState('CONNECTED');
+  await pressButton('Stop recording');
+  await pressButton('Open');
+
+  await pressButton('Push to talk');
+
+  expect(await findByRole('button', /^Play Test room/)).toBeDisabled();
+});

@@ -11,8 +11,10 @@ const functions = {
   lookUpCallsign: () => ({name: 'Alice', grid: 'IO81', source: 'HamDB'}),
 };
 
+let app;
+
 beforeEach(async () => {
-  await renderApp({functions});
+  app = await renderApp({functions});
   await openTab('Logbook');
   await pressButton('Add contact');
 });
@@ -72,4 +74,17 @@ test('Undo restores a deleted contact', async () => {
   await pressButton('Undo');
 
   expect(await findByRole('button', /^G 0 X Y Z/)).toBeOnTheScreen();
+});
+
+test('the list is not drawn during an import', async () => {
+  app.platform.files.pickFile = () => new Promise(() => {});
+  await saveContact('G0XYZ');
+  await pressButton('Logbook actions');
+  await pressButton('Import ADIF file');
+
+  await pressButton('Choose file');
+
+  expect(
+    await findByRole('progressbar', 'Loading your logbook'),
+  ).toBeOnTheScreen();
 });

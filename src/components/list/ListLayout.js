@@ -9,9 +9,12 @@ const ListLayout = ({controls, children}) => {
   return (
     <Column isFlexible style={isSideBySide && styles.sideBySide}>
       <ScrollView
-        scrollEnabled={isSideBySide}
+        alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        style={[styles.controls, isSideBySide && styles.sideControls]}
+        style={[
+          styles.controls,
+          isSideBySide ? styles.sideControls : styles.topControls,
+        ]}
         contentContainerStyle={styles.controlsContent}>
         {controls}
       </ScrollView>
@@ -30,6 +33,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  // With large text the controls scroll, and leave room for the list.
+  topControls: {maxHeight: '75%'},
   sideBySide: {flexDirection: 'row'},
   sideControls: {width: '48%'},
   // Shares its left padding with the controls.

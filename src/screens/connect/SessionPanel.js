@@ -3,8 +3,7 @@ import {useSelector} from 'react-redux';
 import ScrollContent from '../../components/ScrollContent';
 import {useIsLandscapePhone} from '../../hooks/useIsLandscapePhone';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
-import {ConnectionState} from '../../radio/constants';
-import {selectConnectionState} from '../../store/connectionSlice';
+import {selectIsTransmitting} from '../../store/connectionSlice';
 import {spacing} from '../../theme/spacing';
 import ControlTiles from './ControlTiles';
 import PttPanel from './PttPanel';
@@ -12,9 +11,6 @@ import TalkerCard from './TalkerCard';
 import TargetCard from './TargetCard';
 
 const PTT_COLUMN_WIDTH = 232;
-
-const selectIsTransmitting = state =>
-  selectConnectionState(state) === ConnectionState.TX;
 
 const SessionPanel = ({target}) => {
   const isShortWindow = useIsShortWindow();

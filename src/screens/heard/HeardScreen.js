@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import AppText from '../../components/AppText';
@@ -15,7 +16,8 @@ import {getNetwork} from '../../radio/networks';
 import {selectActiveTarget} from '../../store/connectionSlice';
 import {selectHeardEntries, selectHeardTarget} from '../../store/heardSlice';
 import {formatCount} from '../../utils/formatText';
-import BatchLogging from './BatchLogging';
+import CheckInButton from './CheckInButton';
+import CheckInSheet from './CheckInSheet';
 
 const NobodyHeard = ({navigation}) => {
   const target = useSelector(selectActiveTarget);
@@ -61,6 +63,15 @@ const HeardScreen = ({navigation}) => {
   const target = useSelector(selectHeardTarget);
   const entries = useSelector(selectHeardEntries);
   const isLandscapePhone = useIsLandscapePhone();
+  // The sheet keeps the stations it opened with, so its rows do not move.
+  const [checkInEntries, setCheckInEntries] = useState(null);
+  const checkInButton = (
+    <CheckInButton
+      entries={entries}
+      isFooter={!isLandscapePhone}
+      onPress={setCheckInEntries}
+    />
+  );
 
   return (
     <ListLayout
@@ -88,7 +99,7 @@ const HeardScreen = ({navigation}) => {
               />
             </Row>
           </Row>
-          {isLandscapePhone && <BatchLogging entries={entries} />}
+          {isLandscapePhone && checkInButton}
         </>
       }>
       {entries.length === 0 ? (
@@ -96,7 +107,13 @@ const HeardScreen = ({navigation}) => {
       ) : (
         <HeardList entries={entries} />
       )}
-      {!isLandscapePhone && <BatchLogging isFooter entries={entries} />}
+      {!isLandscapePhone && checkInButton}
+      {checkInEntries && (
+        <CheckInSheet
+          entries={checkInEntries}
+          onClose={() => setCheckInEntries(null)}
+        />
+      )}
     </ListLayout>
   );
 };

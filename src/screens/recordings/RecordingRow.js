@@ -1,5 +1,6 @@
 import {useSyncExternalStore} from 'react';
 import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
 import DeleteButton from '../../components/DeleteButton';
@@ -9,6 +10,7 @@ import Row from '../../components/Row';
 import SecondaryText from '../../components/SecondaryText';
 import {useServices} from '../../context/ServicesContext';
 import {useErrorToast} from '../../hooks/useErrorToast';
+import {selectIsTransmitting} from '../../store/connectionSlice';
 import {spacing} from '../../theme/spacing';
 import {formatDateTime, formatTimer} from '../../utils/formatTime';
 import SeekControls from './SeekControls';
@@ -17,6 +19,8 @@ const RecordingRow = ({
   recording: {id, network, targetName, startedAt, durationSec},
 }) => {
   const {recordings, player} = useServices();
+  // The microphone would put the playback on the air.
+  const isTransmitting = useSelector(selectIsTransmitting);
   const showError = useErrorToast();
   // Null in every row but the current one, so the others do not render as it plays.
   const playback = useSyncExternalStore(player.state.subscribe, () => {
@@ -40,6 +44,7 @@ const RecordingRow = ({
           <IconButton
             variant="raised"
             icon="play"
+            disabled={isTransmitting}
             label={`Play ${targetName}, ${dateText}`}
             onPress={() => player.play(id).catch(showError)}
           />

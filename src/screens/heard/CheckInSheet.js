@@ -1,14 +1,12 @@
 import {useState} from 'react';
 import Button from '../../components/Button';
-import Footer from '../../components/Footer';
 import CheckboxRow from '../../components/list/CheckboxRow';
 import ListGroup from '../../components/list/ListGroup';
 import Sheet from '../../components/Sheet';
-import {useServices} from '../../context/ServicesContext';
 import {useLogStations} from '../../hooks/useLogStations';
-import {useObservable} from '../../hooks/useObservable';
 import {formatCount, joinParts} from '../../utils/formatText';
 
+/** Lets net control log many heard stations in one action. */
 const CheckInSheet = ({entries, onClose}) => {
   const logStations = useLogStations();
   const [selectedEntries, setSelectedEntries] = useState(entries);
@@ -51,36 +49,4 @@ const CheckInSheet = ({entries, onClose}) => {
   );
 };
 
-/** Lets net control log many heard stations in one action. */
-const BatchLogging = ({entries, isFooter = false}) => {
-  const {logbook} = useServices();
-  useObservable(logbook.state);
-  // The sheet keeps the stations it opened with, so its rows do not move.
-  const [sheetEntries, setSheetEntries] = useState(null);
-  const unloggedEntries = entries.filter(
-    entry => entry.callsign && !logbook.isLogged(entry),
-  );
-  const button = (
-    <Button
-      variant="secondary"
-      icon="playlist-plus"
-      label="Log check-ins"
-      onPress={() => setSheetEntries(unloggedEntries)}
-    />
-  );
-
-  return (
-    <>
-      {unloggedEntries.length > 1 &&
-        (isFooter ? <Footer>{button}</Footer> : button)}
-      {sheetEntries && (
-        <CheckInSheet
-          entries={sheetEntries}
-          onClose={() => setSheetEntries(null)}
-        />
-      )}
-    </>
-  );
-};
-
-export default BatchLogging;
+export default CheckInSheet;
