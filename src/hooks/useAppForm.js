@@ -16,6 +16,7 @@ export function useAppForm({schema, defaultValues, onSubmit}) {
     setValue,
     setFocus,
     reset,
+    resetField,
   } = useForm({
     resolver: zodResolver(schema),
     defaultValues,
@@ -48,6 +49,7 @@ export function useAppForm({schema, defaultValues, onSubmit}) {
     setValue,
     setFocus,
     reset,
+    resetField,
     submit,
     finishWith,
     errorMessage,

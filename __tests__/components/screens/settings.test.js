@@ -1,4 +1,5 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
+import {SecretName} from '../../../src/services/constants';
 import {
   advanceAppTime,
   fillField,
@@ -214,4 +215,14 @@ test('a key is not learned once another screen covers the settings', async () =>
   await act(async () => platform.hardwareKeys.setKeyPressed(24, true));
 
   expect(settings.values.getValue().pttKeyCode).toBeNull();
+});
+
+test('a proxy password that arrives after its screen opened fills the field', async () => {
+  const {credentials} = await openSetting(/^EchoLink/);
+  await pressButton('Proxy, No proxy');
+  await pressControl('radio', /^My own proxy/);
+
+  await act(() => credentials.setSecret(SecretName.ECHOLINK_PROXY, 'secret'));
+
+  expect(screen.getByLabelText('Proxy password')).toHaveDisplayValue('secret');
 });

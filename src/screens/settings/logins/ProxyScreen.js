@@ -6,6 +6,7 @@ import TextField from '../../../components/form/TextField';
 import RadioList from '../../../components/list/RadioList';
 import {useServices} from '../../../context/ServicesContext';
 import {useAppForm} from '../../../hooks/useAppForm';
+import {useObservable} from '../../../hooks/useObservable';
 import {useSettings} from '../../../hooks/useSettings';
 import {PROXY_MODE_LABELS} from '../../../messages/targetMessages';
 import {SecretName} from '../../../services/constants';
@@ -13,6 +14,7 @@ import {ProxyMode} from '../../../services/radio/constants';
 import {DEFAULT_SETTINGS} from '../../../services/settings/constants';
 import {customProxySchema} from '../../../utils/formSchemas';
 import UnlockBanner from './UnlockBanner';
+import {useSavedSecret} from './useSavedSecret';
 
 const noFieldsSchema = z.object({});
 
@@ -29,6 +31,9 @@ const ProxyScreen = () => {
   const {settings, credentials} = useServices();
   const [{echoLinkProxyMode, echoLinkProxyHost, echoLinkProxyPort}] =
     useSettings();
+  const savedSecret = useObservable(credentials.state).secrets[
+    SecretName.ECHOLINK_PROXY
+  ];
   const [mode, setMode] = useState(echoLinkProxyMode);
   const isCustom = mode === ProxyMode.CUSTOM;
   const form = useAppForm({
@@ -38,7 +43,7 @@ const ProxyScreen = () => {
       echoLinkProxyPort: String(
         echoLinkProxyPort ?? DEFAULT_SETTINGS.echoLinkProxyPort,
       ),
-      secret: credentials.getSecret(SecretName.ECHOLINK_PROXY) ?? '',
+      secret: savedSecret ?? '',
     },
     onSubmit: async ({secret, ...address}) => {
       if (isCustom) {
@@ -47,6 +52,7 @@ const ProxyScreen = () => {
       await settings.update({...address, echoLinkProxyMode: mode});
     },
   });
+  useSavedSecret(form, savedSecret);
 
   return (
     <FormScreen title="EchoLink proxy" form={form}>

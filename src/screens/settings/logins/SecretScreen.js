@@ -1,4 +1,3 @@
-import {useEffect} from 'react';
 import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import DeleteButton from '../../../components/DeleteButton';
@@ -9,6 +8,7 @@ import {useAppForm} from '../../../hooks/useAppForm';
 import {useObservable} from '../../../hooks/useObservable';
 import {credentialSchema} from '../../../utils/schemas';
 import UnlockBanner from './UnlockBanner';
+import {useSavedSecret} from './useSavedSecret';
 
 /** Edits the secret `secretName`. `children` are further settings below it. */
 const SecretScreen = ({title, secretName, label, help, children}) => {
@@ -17,15 +17,10 @@ const SecretScreen = ({title, secretName, label, help, children}) => {
   const savedSecret = secrets[secretName];
   const form = useAppForm({
     schema: credentialSchema,
-    defaultValues: {secret: ''},
+    defaultValues: {secret: savedSecret ?? ''},
     onSubmit: ({secret}) => credentials.setSecret(secretName, secret),
   });
-  const {reset} = form;
-  // The secret can arrive after the screen opens, by sync or by unlocking.
-  useEffect(
-    () => reset({secret: savedSecret ?? ''}, {keepDirtyValues: true}),
-    [reset, savedSecret],
-  );
+  useSavedSecret(form, savedSecret);
 
   const deleteButton = savedSecret && (
     <DeleteButton

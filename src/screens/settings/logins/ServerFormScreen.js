@@ -14,6 +14,7 @@ import {DirectoryId} from '../../../services/constants';
 import {pickTextValues} from '../../../utils/pickTextValues';
 import {savedServerSchema} from '../../../utils/schemas';
 import UnlockBanner from './UnlockBanner';
+import {useSavedSecret} from './useSavedSecret';
 
 const ServerFormScreen = ({route}) => {
   const {networkId, serverId} = route.params;
@@ -37,6 +38,7 @@ const ServerFormScreen = ({route}) => {
     onSubmit: values => servers.save({...values, id: serverId}),
   });
   const {control} = form;
+  useSavedSecret(form, server?.secret);
 
   const handlePublicServer = publicServer => {
     publicServerSheet.close();
