@@ -9,7 +9,7 @@ import {getNetwork, NETWORKS} from '../../src/radio/networks';
 import {installPreviewRig} from '../helpers/e2e/installPreviewRig';
 import {recordPageOutput, scoreSpeech} from '../helpers/e2e/pageAudio';
 
-// Noise and other speech score below 0.4.
+// Noise and other speech score below 0.5.
 const MIN_SPEECH_SCORE = 0.6;
 
 const rig = installPreviewRig({sharesDevices: true});

@@ -2,6 +2,9 @@ import {SPEECH_WAV_PATH} from '../../../dev/preview/startRemoteStation';
 import {readWavFile} from '../../../dev/readWavFile';
 import {computeStoi, estimateDelay} from '../stoi';
 
+// A wider search reaches overlaps so short that they correlate by chance.
+const SEARCH_RADIUS_SAMPLES = 4000;
+
 // A string, because Babel's helpers do not exist in the page.
 const RECORD_OUTPUT_SCRIPT = `{
   window.playedSamples = [];
@@ -26,7 +29,18 @@ export async function recordPageOutput(page) {
 export function scoreSpeech(samples) {
   const clip = readWavFile(SPEECH_WAV_PATH);
   const loopedClip = Int16Array.from([...clip, ...clip, ...clip]);
-  return computeStoi(samples, loopedClip, {
-    delaySamples: estimateDelay(samples, loopedClip, clip.length),
-  });
+  const scores = [];
+  for (
+    let offset = 0;
+    offset < clip.length + SEARCH_RADIUS_SAMPLES;
+    offset += 2 * SEARCH_RADIUS_SAMPLES
+  ) {
+    const excerpt = loopedClip.subarray(
+      offset,
+      offset + samples.length + SEARCH_RADIUS_SAMPLES,
+    );
+    const delaySamples = estimateDelay(samples, excerpt, SEARCH_RADIUS_SAMPLES);
+    scores.push(computeStoi(samples, excerpt, {delaySamples}));
+  }
+  return Math.max(...scores);
 }
