@@ -9,8 +9,8 @@ import {
   DTMF_DIGITS,
   PttRejection,
   UnkeyReason,
-  getTransmitGateReason,
 } from '../constants';
+import {getTransmitGateReason} from './gateReasons';
 import {PROTOCOLS} from '../protocols';
 import {DEFAULT_NETWORK_CONFIG} from '../protocols/networkConfig';
 import {createLinkOpener} from './createLinkOpener';

@@ -1,5 +1,6 @@
 import {CodedError} from '../../utils/CodedError';
-import {ErrorCode, getConnectGateReason} from '../constants';
+import {ErrorCode} from '../constants';
+import {getConnectGateReason} from './gateReasons';
 import {getNetwork} from '../networks';
 import {resolveAddress} from '../protocols/resolveAddress';
 

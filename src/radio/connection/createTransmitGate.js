@@ -1,4 +1,5 @@
-import {GateReason, getTransmitGateReason} from '../constants';
+import {GateReason} from '../constants';
+import {getTransmitGateReason} from './gateReasons';
 
 /**
  * Says why PTT is locked, and keeps the microphone open only while it is not.

@@ -1,11 +1,10 @@
 import {createAmbeHardware} from '../../radio/codecs/ambe3000/createAmbeHardware';
 import {createConnection} from '../../radio/connection/createConnection';
+import {ConnectionEvent, UnkeyReason} from '../../radio/constants';
 import {
-  ConnectionEvent,
   getConnectGateReason,
   getTransmitGateReason,
-  UnkeyReason,
-} from '../../radio/constants';
+} from '../../radio/connection/gateReasons';
 
 import {combineCleanups} from '../../utils/combineCleanups';
 import {bindAnnouncements} from './bindAnnouncements';

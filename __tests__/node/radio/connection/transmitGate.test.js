@@ -1,7 +1,7 @@
 import {
   getConnectGateReason,
   getTransmitGateReason,
-} from '../../../../src/radio/constants';
+} from '../../../../src/radio/connection/gateReasons';
 import {
   M17_TARGET,
   createConnectedFixture,

@@ -1,5 +1,6 @@
 import {CodedError} from '../../../utils/CodedError';
-import {ErrorCode, getTransmitGateReason} from '../../constants';
+import {ErrorCode} from '../../constants';
+import {getTransmitGateReason} from '../../connection/gateReasons';
 import {createUdpClient} from '../createUdpClient';
 import {createRandomId, removeCallsignSuffix} from '../packetFields';
 import {MAX_ADDRESS_CHARACTERS} from './address';
