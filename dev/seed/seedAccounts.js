@@ -36,14 +36,12 @@ async function seedNets(emulators) {
   const admin = openAdminClients(emulators);
   for (const {id, startsInHours, ...net} of SAMPLE_NETS) {
     const start = moment.utc().startOf('hour').add(startsInHours, 'hours');
-    await admin.firestore
-      .doc(`nets/${id}`)
-      .set({
-        ...net,
-        dayOfWeek: start.day(),
-        startUtc: start.format('HH:mm'),
-        durationMin: 90,
-      });
+    await admin.firestore.doc(`nets/${id}`).set({
+      ...net,
+      dayOfWeek: start.day(),
+      startUtc: start.format('HH:mm'),
+      durationMin: 90,
+    });
   }
   await admin.close();
 }
