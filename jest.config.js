@@ -14,7 +14,8 @@ const createNodeProject = name => ({
 });
 
 module.exports = {
-  testTimeout: 60000,
+  // A file's first test also waits for Babel when the cache is cold.
+  testTimeout: 180_000,
   projects: [
     createNodeProject('node'),
     {

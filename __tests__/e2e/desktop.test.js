@@ -11,8 +11,6 @@ import {startLocalReflectors} from '../../dev/reflectors/startLocalReflectors';
 import {launchDesktop} from '../helpers/e2e/launchDesktop';
 import '../helpers/e2e/locatorMatchers';
 
-jest.setTimeout(180_000);
-
 const TARGET = {network: 'M17', targetId: 'M17-M17 Q', name: 'Quiet room'};
 const NET = {
   name: 'Test Net',

@@ -2,6 +2,7 @@
 
 import {spawn, spawnSync} from 'node:child_process';
 import {once} from 'node:events';
+import os from 'node:os';
 import path from 'node:path';
 import {startBackend} from '../emulators/startBackend';
 import {getPorts, PORT_RANGE_SIZE} from '../ports';
@@ -42,6 +43,10 @@ async function runJest(phase, phaseArguments) {
       },
     },
   );
+  if (phase === 'standalone') {
+    // These tests use fake clocks, so they yield to those that play audio in real time.
+    os.setPriority(jestProcess.pid, os.constants.priority.PRIORITY_LOW);
+  }
   const stopJest = () => jestProcess.kill();
   process.on('SIGINT', stopJest).on('SIGTERM', stopJest);
   const [exitCode] = await once(jestProcess, 'exit');
@@ -51,17 +56,12 @@ async function runJest(phase, phaseArguments) {
   return exitCode === 0;
 }
 
-async function runBackendTests() {
-  const backend = await startBackend({ports});
-  try {
-    // Jest refuses --runInBand together with --maxWorkers.
-    const otherArguments = jestArguments.filter(
-      argument => !argument.startsWith('--maxWorkers='),
-    );
-    return await runJest('backend', [...otherArguments, '--runInBand']);
-  } finally {
-    await backend.stop();
-  }
+function runBackendTests() {
+  // Jest refuses --runInBand together with --maxWorkers.
+  const otherArguments = jestArguments.filter(
+    argument => !argument.startsWith('--maxWorkers='),
+  );
+  return runJest('backend', [...otherArguments, '--runInBand']);
 }
 
 async function runTests() {
@@ -69,13 +69,17 @@ async function runTests() {
   if (testPaths.length === 0) {
     throw new StartupError(`No test matches: ${jestArguments.join(' ')}`);
   }
-  const results = [];
+  const backend = testPaths.some(needsBackend)
+    ? await startBackend({ports})
+    : null;
+  const phases = [];
+  if (backend) {
+    phases.push(runBackendTests());
+  }
   if (!testPaths.every(needsBackend)) {
-    results.push(await runJest('standalone', jestArguments));
+    phases.push(runJest('standalone', jestArguments));
   }
-  if (testPaths.some(needsBackend)) {
-    results.push(await runBackendTests());
-  }
+  const results = await Promise.all(phases).finally(() => backend?.stop());
   process.exitCode = results.every(Boolean) ? 0 : 1;
 }
 

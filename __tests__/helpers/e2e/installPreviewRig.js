@@ -9,7 +9,6 @@ import './locatorMatchers';
 export function installPreviewRig({sharesDevices = false} = {}) {
   const registerCleanup = sharesDevices ? afterAll : afterEach;
   const rig = {};
-  jest.setTimeout(180_000);
   beforeAll(async () => {
     Object.assign(rig, await startPreviewRig({ports: getPorts()}));
   });
